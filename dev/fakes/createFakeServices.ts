@@ -1,0 +1,29 @@
+import type { Services } from '../../src/services/ServicesProvider';
+import {
+  FakeClipboardService,
+  FakeDocumentPicker,
+  FakeHapticsService,
+  FakeImagePicker,
+  FakeSharingService,
+  FakeTokenStorage,
+} from './deviceFakes';
+import { FakeDateTimePicker } from './FakeDateTimePicker';
+import { FakeMapView } from './FakeMapView';
+import { FakePushService } from './FakePushService';
+
+export function createFakeServices(apiBaseUrl: string) {
+  return {
+    apiBaseUrl,
+    tokenStorage: new FakeTokenStorage(),
+    imagePicker: new FakeImagePicker(),
+    documentPicker: new FakeDocumentPicker(),
+    sharing: new FakeSharingService(),
+    clipboard: new FakeClipboardService(),
+    haptics: new FakeHapticsService(),
+    push: new FakePushService(),
+    MapView: FakeMapView,
+    DateTimePicker: FakeDateTimePicker,
+  } satisfies Services;
+}
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
