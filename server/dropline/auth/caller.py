@@ -1,0 +1,26 @@
+from dataclasses import dataclass
+from uuid import UUID
+
+from dropline.auth.permissions import ROLE_PERMISSIONS, Permission
+from dropline.members.models import Member
+from dropline.partners.models import Partner
+
+
+@dataclass(frozen=True)
+class Caller:
+    """Who acts, and for which partner: a member, an API key, a rider, a store or a rule."""
+
+    partner: Partner
+    # The name in the audit log and on the timeline.
+    actor: str
+    permissions: frozenset[Permission] = frozenset({Permission.WRITE_DELIVERIES})
+    member: Member | None = None
+    api_key_id: UUID | None = None
+    # Set for the rider or courier who acts through the portal.
+    rider_id: UUID | None = None
+    # Whether the caller creates test deliveries. Only a member reads both environments.
+    is_test: bool = False
+
+    @classmethod
+    def for_member(cls, member: Member, partner: Partner) -> "Caller":
+        return cls(partner, member.email, ROLE_PERMISSIONS[member.role], member=member)

@@ -1,0 +1,3 @@
+from dropline.core.runtime import Job
+
+JOBS: list[Job] = []

@@ -1,0 +1,31 @@
+"""Support for the operator's CLI commands."""
+
+import asyncio
+from collections.abc import Awaitable, Callable
+from typing import TypeVar
+
+import typer
+
+from dropline.core.errors import ApiError
+from dropline.core.runtime import Runtime, UnitOfWork
+from dropline.core.settings import Settings
+
+ResultT = TypeVar("ResultT")
+
+
+def run_command(operation: Callable[[UnitOfWork], Awaitable[ResultT]]) -> ResultT:
+    """Run `operation` in a unit of work. An ApiError prints its detail and exits with 1."""
+
+    async def run_operation() -> ResultT:
+        runtime = Runtime(Settings())
+        try:
+            async with runtime.begin() as uow:
+                return await operation(uow)
+        finally:
+            await runtime.close()
+
+    try:
+        return asyncio.run(run_operation())
+    except ApiError as error:
+        typer.echo(f"Error: {error.detail}", err=True)
+        raise typer.Exit(1) from error

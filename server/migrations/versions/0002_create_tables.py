@@ -1,0 +1,479 @@
+"""Create tables"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "partners",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "restaurant",
+                "supermarket",
+                "pharmacy",
+                "campus",
+                "ecommerce",
+                "enterprise",
+                name="businesstype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("country", sa.Text(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column(
+            "default_mode",
+            sa.Enum(
+                "self", "platform", "hybrid", name="deliverymode", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("auto_assign_riders", sa.Boolean(), nullable=False),
+        sa.Column("auto_handoff_minutes", sa.Integer(), nullable=True),
+        sa.Column("requires_delivery_pin", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_partners")),
+    )
+    op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("partner_id", sa.Uuid(), nullable=False),
+        sa.Column("actor", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "account",
+                "integration",
+                "api",
+                "delivery",
+                name="auditcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("action", sa.Text(), nullable=False),
+        sa.Column("target_id", sa.Uuid(), nullable=True),
+        sa.Column("target_label", sa.Text(), nullable=True),
+        sa.Column(
+            "before", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column(
+            "after", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["partner_id"],
+            ["partners.id"],
+            name=op.f("fk_audit_entries_partner_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(
+        op.f("ix_audit_entries_partner_id_actor_at_id"),
+        "audit_entries",
+        ["partner_id", "actor", "at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_audit_entries_partner_id_at_id"),
+        "audit_entries",
+        ["partner_id", "at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_audit_entries_partner_id_category_at_id"),
+        "audit_entries",
+        ["partner_id", "category", "at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_audit_entries_target_id"), "audit_entries", ["target_id"], unique=False
+    )
+    op.create_table(
+        "idempotency_records",
+        sa.Column("partner_id", sa.Uuid(), nullable=False),
+        sa.Column("is_test", sa.Boolean(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("chunk_index", sa.Integer(), nullable=False),
+        sa.Column("request_hash", sa.Text(), nullable=False),
+        sa.Column(
+            "response", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["partner_id"],
+            ["partners.id"],
+            name=op.f("fk_idempotency_records_partner_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "partner_id", "is_test", "key", "chunk_index", name=op.f("pk_idempotency_records")
+        ),
+    )
+    op.create_index(
+        op.f("ix_idempotency_records_expires_at"),
+        "idempotency_records",
+        ["expires_at"],
+        unique=False,
+    )
+    op.create_table(
+        "locations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("partner_id", sa.Uuid(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("contact_phone", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["partner_id"],
+            ["partners.id"],
+            name=op.f("fk_locations_partner_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_locations")),
+    )
+    op.create_index(op.f("ix_locations_partner_id"), "locations", ["partner_id"], unique=False)
+    op.create_table(
+        "members",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("partner_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column(
+            "role",
+            sa.Enum("owner", "dispatcher", "viewer", name="role", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "invited", "active", "removed", name="memberstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("muted_alert_kinds", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["partner_id"], ["partners.id"], name=op.f("fk_members_partner_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_members")),
+    )
+    op.create_index(op.f("ix_members_partner_id"), "members", ["partner_id"], unique=False)
+    op.create_index(
+        "uq_members_email",
+        "members",
+        ["email"],
+        unique=True,
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_table(
+        "partner_counters",
+        sa.Column("partner_id", sa.Uuid(), nullable=False),
+        sa.Column("last_change_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_live_reference", sa.BigInteger(), nullable=False),
+        sa.Column("next_test_reference", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["partner_id"],
+            ["partners.id"],
+            name=op.f("fk_partner_counters_partner_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("partner_id", name=op.f("pk_partner_counters")),
+    )
+    op.create_table(
+        "riders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("partner_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("on_shift", sa.Boolean(), nullable=False),
+        sa.Column("capacity", sa.Integer(), nullable=False),
+        sa.Column("portal_token_hash", sa.Text(), nullable=True),
+        sa.Column("last_lat", sa.Double(), nullable=True),
+        sa.Column("last_lng", sa.Double(), nullable=True),
+        sa.Column("last_seen_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["partner_id"], ["partners.id"], name=op.f("fk_riders_partner_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_riders")),
+        sa.UniqueConstraint("portal_token_hash", name=op.f("uq_riders_portal_token_hash")),
+    )
+    op.create_index(op.f("ix_riders_partner_id"), "riders", ["partner_id"], unique=False)
+    op.create_table(
+        "subscriptions",
+        sa.Column("partner_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "plan_id",
+            sa.Enum(
+                "free", "growth", "scale", "enterprise", name="planid", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "trialing",
+                "active",
+                "past_due",
+                "cancelled",
+                name="subscriptionstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("period_start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("period_end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("used_deliveries", sa.Integer(), nullable=False),
+        sa.Column("monthly_delivery_limit", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["partner_id"],
+            ["partners.id"],
+            name=op.f("fk_subscriptions_partner_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("partner_id", name=op.f("pk_subscriptions")),
+    )
+    op.create_table(
+        "deliveries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("partner_id", sa.Uuid(), nullable=False),
+        sa.Column("is_test", sa.Boolean(), nullable=False),
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum("app", "api", name="deliverysource", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("api_key_id", sa.Uuid(), nullable=True),
+        sa.Column("retry_of_id", sa.Uuid(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("location_id", sa.Uuid(), nullable=False),
+        sa.Column("pickup_label", sa.Text(), nullable=False),
+        sa.Column("pickup_address", sa.Text(), nullable=False),
+        sa.Column("pickup_lat", sa.Double(), nullable=False),
+        sa.Column("pickup_lng", sa.Double(), nullable=False),
+        sa.Column("drop_address", sa.Text(), nullable=False),
+        sa.Column("drop_lat", sa.Double(), nullable=False),
+        sa.Column("drop_lng", sa.Double(), nullable=False),
+        sa.Column("distance_km", sa.Double(), nullable=False),
+        sa.Column("customer_name", sa.Text(), nullable=False),
+        sa.Column("customer_phone", sa.Text(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("items_note", sa.Text(), nullable=False),
+        sa.Column(
+            "size",
+            sa.Enum("S", "M", "L", name="parcelsize", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("cod_amount", sa.Numeric(precision=16, scale=2), nullable=True),
+        sa.Column("cod_collected", sa.Numeric(precision=16, scale=2), nullable=True),
+        sa.Column("fee_quoted", sa.Numeric(precision=16, scale=2), nullable=True),
+        sa.Column("fee_final", sa.Numeric(precision=16, scale=2), nullable=True),
+        sa.Column(
+            "mode",
+            sa.Enum(
+                "self", "platform", "hybrid", name="deliverymode", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "fulfilled_by",
+            sa.Enum("self", "platform", name="fulfilledby", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "created",
+                "assigned",
+                "picked_up",
+                "in_transit",
+                "delivered",
+                "failed",
+                "cancelled",
+                name="deliverystatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("platform_job_id", sa.Text(), nullable=True),
+        sa.Column("dispatch_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("tracking_token", sa.Text(), nullable=False),
+        sa.Column("pin", sa.Text(), nullable=True),
+        sa.Column("pin_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("proof_photo_key", sa.Text(), nullable=True),
+        sa.Column("recipient_name", sa.Text(), nullable=True),
+        sa.Column(
+            "fail_reason",
+            sa.Enum(
+                "customer_unavailable",
+                "wrong_address",
+                "customer_refused",
+                "payment_problem",
+                "damaged",
+                "other",
+                name="failreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("fail_note", sa.Text(), nullable=True),
+        sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("eta_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("picked_up_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["assignee_id"],
+            ["riders.id"],
+            name=op.f("fk_deliveries_assignee_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["location_id"],
+            ["locations.id"],
+            name=op.f("fk_deliveries_location_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["partner_id"],
+            ["partners.id"],
+            name=op.f("fk_deliveries_partner_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deliveries")),
+        sa.UniqueConstraint("tracking_token", name=op.f("uq_deliveries_tracking_token")),
+    )
+    op.create_index(
+        "ix_deliveries_active",
+        "deliveries",
+        ["partner_id", "is_test", "eta_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('created', 'assigned', 'picked_up', 'in_transit')"),
+    )
+    op.create_index(
+        "ix_deliveries_active_assignee",
+        "deliveries",
+        ["assignee_id"],
+        unique=False,
+        postgresql_where=sa.text(
+            "status IN ('created', 'assigned', 'picked_up', 'in_transit') AND NOT is_test"
+        ),
+    )
+    op.create_index(
+        "ix_deliveries_created",
+        "deliveries",
+        ["partner_id", "is_test", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_deliveries_delivered",
+        "deliveries",
+        ["partner_id", "is_test", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('delivered')"),
+    )
+    op.create_index(
+        "ix_deliveries_failed_cancelled",
+        "deliveries",
+        ["partner_id", "is_test", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('failed', 'cancelled')"),
+    )
+    op.create_index(
+        "ix_deliveries_search",
+        "deliveries",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index(
+        "ix_deliveries_unassigned",
+        "deliveries",
+        ["dispatch_at"],
+        unique=False,
+        postgresql_where=sa.text(
+            "status IN ('created', 'assigned', 'picked_up', 'in_transit') AND NOT is_test AND assignee_id IS NULL"
+        ),
+    )
+    op.create_index(
+        "ix_deliveries_updated", "deliveries", ["partner_id", "is_test", "updated_at"], unique=False
+    )
+    op.create_index(
+        "uq_deliveries_reference", "deliveries", ["partner_id", "is_test", "reference"], unique=True
+    )
+    op.create_table(
+        "status_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("delivery_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "created",
+                "assigned",
+                "picked_up",
+                "in_transit",
+                "delivered",
+                "failed",
+                "cancelled",
+                name="deliverystatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("actor", sa.Text(), nullable=False),
+        sa.Column("assignee_name", sa.Text(), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["delivery_id"],
+            ["deliveries.id"],
+            name=op.f("fk_status_events_delivery_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_status_events")),
+    )
+    op.create_index(
+        op.f("ix_status_events_delivery_id"), "status_events", ["delivery_id"], unique=False
+    )
+
+
+def downgrade() -> None:
+    op.drop_table("status_events")
+    op.drop_table("deliveries")
+    op.drop_table("subscriptions")
+    op.drop_table("riders")
+    op.drop_table("partner_counters")
+    op.drop_table("members")
+    op.drop_table("locations")
+    op.drop_table("idempotency_records")
+    op.drop_table("audit_entries")
+    op.drop_table("partners")
