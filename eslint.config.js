@@ -17,6 +17,7 @@ const NATIVE_ADAPTERS = {
     'react-native-image-picker',
     'react-native-keychain',
     'react-native-maps',
+    'react-native-permissions',
     'react-native-share',
   ],
   message: 'Only src/services/native/ imports device libraries. Call useServices().',
@@ -54,7 +55,7 @@ module.exports = [
     files: ['**/*.{ts,tsx}'],
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
-      'no-void': ['error', { allowAsStatement: true }],
+      'no-void': 'off',
     },
   },
   restrictImports(['App.tsx', 'src/**/*.{ts,tsx}'], [NATIVE_ADAPTERS]),
