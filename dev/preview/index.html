@@ -1,0 +1,65 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="api-base-url" content="%API_BASE_URL%" />
+    <title>Dropline preview</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="/leaflet.css" />
+    <style>
+      /* react-native-web's system font stack names Segoe UI. Inter resembles a phone's font. */
+      @font-face {
+        font-family: 'Segoe UI';
+        font-weight: 100 900;
+        src: url('/inter.woff2');
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      /* A phone draws no focus ring on a text field, and no scroll bar. */
+      input,
+      textarea {
+        outline: none;
+      }
+      * {
+        scrollbar-width: none;
+      }
+      .leaflet-container {
+        position: absolute !important;
+        inset: 0;
+        z-index: 0;
+        background: #f1f3f6;
+        background-image:
+          linear-gradient(#e1e5eb 1px, transparent 1px),
+          linear-gradient(90deg, #e1e5eb 1px, transparent 1px);
+        background-size: 32px 32px;
+      }
+      .leaflet-container[data-interactive='false'] {
+        pointer-events: none;
+      }
+      /* In a desktop window, keep a phone's width. The transform also confines sheets to it. */
+      @media (min-width: 600px) {
+        html {
+          background: #dde1e7;
+        }
+        body {
+          width: 390px;
+          margin: 0 auto;
+          transform: translateZ(0);
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+    <script src="/dev/preview/index.bundle?platform=web&dev=true&minify=false"></script>
+  </body>
+</html>
