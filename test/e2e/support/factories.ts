@@ -1,0 +1,47 @@
+import type { Business } from './accounts';
+
+export function createRider({ api }: Business, overrides: object = {}) {
+  return api.post('/riders', {
+    name: 'Mateo Ruiz',
+    phone: '+598 99 555 001',
+    active: true,
+    ...overrides,
+  });
+}
+
+export function createDelivery({ api, locationId }: Business, overrides: object = {}) {
+  return api.post('/deliveries', {
+    locationId,
+    dropAddress: 'Bulevar España 2431, Pocitos',
+    dropLat: -34.9098,
+    dropLng: -56.1575,
+    customerName: 'Lucía Pereira',
+    customerPhone: '+598 99 555 014',
+    mode: 'self',
+    ...overrides,
+  });
+}
+
+/** Moves an assigned delivery through each status up to `status`. `details` go with the last. */
+export async function advanceDelivery(
+  { api }: Business,
+  deliveryId: string,
+  status: 'picked_up' | 'in_transit' | 'delivered' | 'failed',
+  details: object = {},
+) {
+  const steps = {
+    picked_up: [],
+    in_transit: ['picked_up'],
+    delivered: ['picked_up', 'in_transit'],
+    failed: ['picked_up', 'in_transit'],
+  }[status];
+  for (const step of steps) {
+    await api.post(`/deliveries/${deliveryId}/status`, { status: step });
+  }
+  return api.post(`/deliveries/${deliveryId}/status`, {
+    status,
+    ...(status === 'delivered' && { recipientName: 'Lucía' }),
+    ...(status === 'failed' && { failReason: 'customer_unavailable' }),
+    ...details,
+  });
+}

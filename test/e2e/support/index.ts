@@ -1,0 +1,4 @@
+export * from './accounts';
+export * from './api';
+export * from './factories';
+export * from './fixtures';
