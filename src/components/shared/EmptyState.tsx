@@ -1,0 +1,81 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, type Tone } from '../../theme';
+import { getErrorMessage } from '../../utils/errorMessages';
+import { AppText } from './AppText';
+import { IconCircle } from './Avatar';
+import { Button } from './Button';
+
+interface EmptyStateProps {
+  icon: LucideIcon;
+  title: string;
+  message: string;
+  tone?: Tone;
+  /** The buttons of the next action. */
+  children?: ReactNode;
+}
+
+interface NoResultsStateProps {
+  onClear: () => void;
+  message?: string;
+}
+
+interface ErrorStateProps {
+  error: unknown;
+  onRetry: () => void;
+}
+
+export function EmptyState({ icon, title, message, tone = 'accent', children }: EmptyStateProps) {
+  return (
+    <View style={styles.container}>
+      <IconCircle icon={icon} tone={tone} size={104} />
+      <View style={styles.block}>
+        <AppText role="heading" variant="heading" align="center">
+          {title}
+        </AppText>
+        <AppText isMuted align="center">
+          {message}
+        </AppText>
+      </View>
+      {!!children && <View style={styles.block}>{children}</View>}
+    </View>
+  );
+}
+
+export function NoResultsState({
+  onClear,
+  message = 'Nothing matches your search or filters.',
+}: NoResultsStateProps) {
+  return (
+    <EmptyState icon={SearchX} tone="neutral" title="No results" message={message}>
+      <Button label="Clear filters" variant="secondary" onPress={onClear} />
+    </EmptyState>
+  );
+}
+
+export function ErrorState({ error, onRetry }: ErrorStateProps) {
+  return (
+    <EmptyState
+      icon={CloudOff}
+      tone="danger"
+      title="Couldn’t load this"
+      message={getErrorMessage(error)}
+    >
+      <Button label="Retry" variant="secondary" onPress={onRetry} />
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    alignItems: 'center',
+    gap: spacing.xl,
+    paddingVertical: spacing.xxxl,
+    paddingHorizontal: spacing.lg,
+  },
+  block: { width: '100%', maxWidth: 300, gap: spacing.sm },
+});

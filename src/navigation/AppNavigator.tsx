@@ -1,0 +1,70 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type InitialState,
+  type Theme,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+
+import { useSessionRefresh } from '../hooks/useSession';
+import { useSessionStore } from '../store/session.store';
+import { colors } from '../theme';
+import { authArea } from './areas/auth';
+import { onboardingArea } from './areas/onboarding';
+import { CONSOLE_AREAS } from './consoleAreas';
+import { ConsoleTabs } from './ConsoleTabs';
+
+export interface AppNavigatorProps {
+  /** The routes to open on, in place of the first screen. */
+  initialState?: InitialState;
+}
+
+const Stack = createNativeStackNavigator();
+
+const STACK_OPTIONS = { headerShown: false };
+
+const NAVIGATION_THEME: Theme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: colors.primary, background: colors.background },
+};
+
+function renderScreens(screens: Partial<Record<string, ComponentType>>) {
+  return Object.entries(screens).map(
+    ([name, screen]) => screen && <Stack.Screen key={name} name={name} component={screen} />,
+  );
+}
+
+function SignedOutStack() {
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      {renderScreens(authArea.screens)}
+    </Stack.Navigator>
+  );
+}
+
+function SignedInStack({ needsOnboarding }: { needsOnboarding: boolean }) {
+  useSessionRefresh();
+  return (
+    <>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+        {renderScreens(needsOnboarding ? onboardingArea.screens : { Tabs: ConsoleTabs })}
+        {CONSOLE_AREAS.map(area => renderScreens(area.screens))}
+      </Stack.Navigator>
+      {CONSOLE_AREAS.map(({ overlay: Overlay }, index) => Overlay && <Overlay key={index} />)}
+    </>
+  );
+}
+
+export function AppNavigator({ initialState }: AppNavigatorProps) {
+  const isRestoring = useSessionStore(state => state.isRestoring);
+  const session = useSessionStore(state => state.session);
+  if (isRestoring) {
+    return null;
+  }
+  return (
+    <NavigationContainer theme={NAVIGATION_THEME} initialState={initialState}>
+      {session ? <SignedInStack needsOnboarding={session.needsOnboarding} /> : <SignedOutStack />}
+    </NavigationContainer>
+  );
+}

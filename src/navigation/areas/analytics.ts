@@ -1,0 +1,7 @@
+import type { NavigationArea } from '../area.types';
+
+export type AnalyticsParamList = Record<never, never>;
+
+export const analyticsArea: NavigationArea<AnalyticsParamList> = {
+  screens: {},
+};

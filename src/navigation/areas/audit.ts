@@ -1,0 +1,9 @@
+import type { NavigationArea } from '../area.types';
+
+export type AuditParamList = {
+  AuditLog: { targetId?: string } | undefined;
+};
+
+export const auditArea: NavigationArea<AuditParamList> = {
+  screens: {},
+};

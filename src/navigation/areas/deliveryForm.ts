@@ -1,0 +1,9 @@
+import type { NavigationArea } from '../area.types';
+
+export type DeliveryFormParamList = {
+  DeliveryForm: { deliveryId?: string; retryOfId?: string; orderImportId?: string } | undefined;
+};
+
+export const deliveryFormArea: NavigationArea<DeliveryFormParamList> = {
+  screens: {},
+};

@@ -1,0 +1,9 @@
+import type { NavigationArea } from '../area.types';
+
+export type DevelopersParamList = {
+  WebhookDetail: { endpointId: string };
+};
+
+export const developersArea: NavigationArea<DevelopersParamList> = {
+  screens: {},
+};

@@ -1,0 +1,9 @@
+import type { NavigationArea } from '../area.types';
+
+export type LiveMapParamList = {
+  LiveMap: undefined;
+};
+
+export const liveMapArea: NavigationArea<LiveMapParamList> = {
+  screens: {},
+};

@@ -1,0 +1,10 @@
+import type { NavigationArea } from '../area.types';
+
+export type SettingsParamList = {
+  Team: undefined;
+  Settings: undefined;
+};
+
+export const settingsArea: NavigationArea<SettingsParamList> = {
+  screens: {},
+};

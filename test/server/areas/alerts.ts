@@ -1,0 +1,5 @@
+import type { Routes } from '../routing';
+
+export class AlertsArea {
+  readonly routes: Routes = {};
+}

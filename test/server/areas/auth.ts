@@ -1,0 +1,5 @@
+import type { Routes } from '../routing';
+
+export class AuthArea {
+  readonly routes: Routes = {};
+}

@@ -1,0 +1,5 @@
+import type { Routes } from '../routing';
+
+export class CashArea {
+  readonly routes: Routes = {};
+}

@@ -1,0 +1,5 @@
+import type { Routes } from '../routing';
+
+export class DevelopersArea {
+  readonly routes: Routes = {};
+}
