@@ -4,11 +4,9 @@ import { useSessionStore } from '../store/session.store';
 import { showToast } from '../utils/toast';
 import { configureApiClient, getApiTokens, sendRequest, setApiTokens } from './api/client';
 import type { AuthTokens, TokenStorage } from './device.types';
-import { closeOfflineCache, OFFLINE_CACHE_KEY, openOfflineCache } from './query/offlineCache';
+import { closeOfflineCache, openOfflineCache } from './query/offlineCache';
 import type { Session } from './session.types';
-
-/** Also the signed-in flag: the iOS Keychain outlives an uninstall, and this value does not. */
-export const STORED_SESSION_KEY = 'dropline.session';
+import { OFFLINE_CACHE_KEY, STORED_SESSION_KEY } from './storageKeys';
 
 async function storeSession(session: Session): Promise<void> {
   useSessionStore.setState({ session, isRestoring: false });

@@ -6,7 +6,7 @@ import { App } from '../../App';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import type { AppParamList, TabParamList } from '../../src/navigation/routes.types';
 import { reportServerReachable } from '../../src/services/api/connectivity';
-import { STORED_SESSION_KEY } from '../../src/services/session.service';
+import { STORED_SESSION_KEY } from '../../src/services/storageKeys';
 import { useSessionStore } from '../../src/store/session.store';
 import { createSession, INITIAL_TOKENS, type Role } from '../server/areas/session';
 import { server } from './server';

@@ -7,10 +7,10 @@ import {
 } from '@tanstack/react-query-persist-client';
 
 import { version as appVersion } from '../../../package.json';
+import { OFFLINE_CACHE_KEY } from '../storageKeys';
 import { serializeBoundedCache } from './cacheBounds';
 import { CACHE_MAX_AGE_MS, queryClient } from './queryClient';
 
-export const OFFLINE_CACHE_KEY = 'dropline.queryCache';
 const WRITE_INTERVAL_MS = 1000;
 
 let stopPersisting: (() => void) | null = null;

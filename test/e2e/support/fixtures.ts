@@ -1,6 +1,7 @@
 import { test as baseTest, expect, type ConsoleMessage, type Page } from '@playwright/test';
 
 import { TOKEN_STORAGE_KEY } from '../../../dev/preview/storageKeys';
+import { STORED_SESSION_KEY } from '../../../src/services/storageKeys';
 import { createBusiness, type Account, type Business } from './accounts';
 import { NetworkControl } from './network';
 
@@ -51,11 +52,14 @@ export const test = baseTest.extend<Fixtures>({
       // Storage belongs to an origin, and this small file opens the origin without the app.
       await page.goto('/leaflet.css');
       await page.evaluate(
-        ([key, tokens]) => {
+        entries => {
           localStorage.clear();
-          localStorage.setItem(key, tokens);
+          entries.forEach(([key, value]) => localStorage.setItem(key, JSON.stringify(value)));
         },
-        [TOKEN_STORAGE_KEY, JSON.stringify(account?.tokens ?? null)],
+        Object.entries({
+          [TOKEN_STORAGE_KEY]: account?.tokens ?? null,
+          [STORED_SESSION_KEY]: account ? await account.api.get('/session') : null,
+        }),
       );
       await page.goto('/');
     }),
