@@ -1,0 +1,39 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from dropline.core.schemas import (
+    Latitude,
+    Longitude,
+    Money,
+    RequestSchema,
+    Schema,
+    Timestamp,
+    limit_text,
+)
+from dropline.deliveries.models import ParcelSize
+
+MAX_CAPACITY = 20
+
+
+class QuoteRequest(RequestSchema):
+    """The drop-off is `dropLat` and `dropLng`, or else `dropAddress`."""
+
+    location_id: UUID
+    drop_lat: Latitude | None = None
+    drop_lng: Longitude | None = None
+    drop_address: Annotated[str, limit_text(300)] | None = None
+    size: ParcelSize = ParcelSize.S
+    scheduled_at: Timestamp | None = None
+
+
+class Quote(Schema):
+    distance_km: float
+    fee: Money = Field(description="The platform's fee: base + distance + size.")
+    currency: str
+    eta_at: datetime
+    has_courier_nearby: bool = Field(
+        description="Whether a courier is on shift near the pickup now. If not, the job waits."
+    )
