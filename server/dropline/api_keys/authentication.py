@@ -1,0 +1,34 @@
+from sqlalchemy import bindparam, select
+
+from dropline.api_keys.errors import ApiKeyRevokedError
+from dropline.api_keys.models import ApiKey, ApiKeyEnv, ApiKeyStatus
+from dropline.auth.caller import Caller
+from dropline.auth.permissions import API_KEY_PERMISSIONS
+from dropline.core.crypto import hash_token
+from dropline.core.errors import UnauthenticatedError
+from dropline.core.runtime import UnitOfWork
+from dropline.partners.models import Partner
+
+SELECT_API_KEY = (
+    select(ApiKey.id, ApiKey.name, ApiKey.env, ApiKey.status, Partner)
+    .join(Partner)
+    .where(ApiKey.secret_hash == bindparam("secret_hash"))
+)
+
+
+async def authenticate_api_key(uow: UnitOfWork, secret: str) -> Caller:
+    """Read the key from the database on each request, so that a revocation applies at once."""
+    result = await uow.session.execute(SELECT_API_KEY, {"secret_hash": hash_token(secret)})
+    row = result.one_or_none()
+    if row is None:
+        raise UnauthenticatedError("The API key is unknown")
+    key_id, name, env, status, partner = row
+    if status == ApiKeyStatus.REVOKED:
+        raise ApiKeyRevokedError("The API key was revoked")
+    return Caller(
+        partner,
+        actor=f"{name} (API key)",
+        permissions=API_KEY_PERMISSIONS,
+        api_key_id=key_id,
+        is_test=env == ApiKeyEnv.TEST,
+    )
