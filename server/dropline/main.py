@@ -8,6 +8,9 @@ from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 
 from dropline.analytics.router import router as analytics_router
+from dropline.api_keys.middleware import RateLimitMiddleware, RequestLogMiddleware
+from dropline.api_keys.rate_limit import RateLimiter
+from dropline.api_keys.request_log import RequestLogWriter
 from dropline.api_keys.router import router as api_keys_router
 from dropline.audit.router import router as audit_router
 from dropline.auth.router import router as auth_router
@@ -57,6 +60,7 @@ ROUTERS = [
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     yield
+    await app.state.rate_limiter.close()
     await app.state.runtime.close()
 
 
@@ -82,13 +86,17 @@ def create_routed_app() -> FastAPI:
         app.include_router(router)
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RateLimitMiddleware)
     app.add_middleware(RequestContextMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     return app
 
 
 def create_app(runtime: Runtime) -> FastAPI:
     app = create_routed_app()
     app.state.runtime = runtime
+    app.state.rate_limiter = RateLimiter(runtime)
+    app.state.request_log_writer = RequestLogWriter(runtime)
     return app
 
 

@@ -14,7 +14,8 @@ from dropline.core.logging import configure_logging
 from dropline.core.runtime import Runtime
 from dropline.main import create_app
 from dropline.worker import JOBS
-from tests.support.business import create_business
+from tests.support.api_keys import create_api_key
+from tests.support.business import create_bearer_auth, create_business
 
 START_TIME = datetime(2027, 3, 10, 15, 0, tzinfo=UTC)
 
@@ -37,8 +38,9 @@ def settings(worker_id, tmp_path_factory):
 @pytest.fixture(scope="session")
 async def app(settings):
     runtime = Runtime(settings, job_queue=RecordingJobQueue())
-    yield create_app(runtime)
-    await runtime.close()
+    app = create_app(runtime)
+    async with app.router.lifespan_context(app):
+        yield app
 
 
 @pytest.fixture
@@ -84,6 +86,25 @@ async def business(runtime, create_client):
 @pytest.fixture
 async def other_business(runtime, create_client):
     return await create_business(runtime, create_client, name="Other Shop")
+
+
+@pytest.fixture
+def create_key_client(create_client):
+    async def create(business, env="live"):
+        key = await create_api_key(business, env=env)
+        return create_client(create_bearer_auth(lambda: key["secret"]))
+
+    return create
+
+
+@pytest.fixture
+async def live_key_client(business, create_key_client):
+    return await create_key_client(business, "live")
+
+
+@pytest.fixture
+async def test_key_client(business, create_key_client):
+    return await create_key_client(business, "test")
 
 
 @pytest.fixture

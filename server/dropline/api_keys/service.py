@@ -2,15 +2,16 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 
-from dropline.api_keys.errors import ApiKeyLimitError
 from dropline.api_keys.models import ApiKey, ApiKeyStatus
 from dropline.api_keys.schemas import ApiKeyCreate, ApiKeyPage, ApiKeyResponse, ApiKeyWithSecret
 from dropline.api_keys.secret_format import generate_secret
 from dropline.audit.models import AuditCategory
 from dropline.audit.service import AuditEvent, record_audit_events
 from dropline.auth.caller import Caller
+from dropline.billing.errors import ApiKeyLimitError
 from dropline.billing.models import Subscription
 from dropline.billing.plans import get_effective_plan
+from dropline.billing.subscriptions import lock_subscription
 from dropline.core.crypto import hash_token
 from dropline.core.database import JsonObject, generate_id
 from dropline.core.errors import NotFoundError
@@ -37,10 +38,7 @@ async def list_keys(uow: UnitOfWork, caller: Caller, query: PageQuery) -> ApiKey
 
 async def create_key(uow: UnitOfWork, caller: Caller, body: ApiKeyCreate) -> ApiKeyWithSecret:
     # The lock keeps concurrent requests from passing the limit together.
-    subscription = await uow.session.get_one(
-        Subscription, caller.partner.id, with_for_update={"key_share": True}
-    )
-    plan = get_effective_plan(subscription)
+    plan = get_effective_plan(await lock_subscription(uow, caller.partner.id))
     if await _count_active_keys(uow, caller) >= plan.api_key_limit:
         raise ApiKeyLimitError(f"The {plan.name} plan allows {plan.api_key_limit} active API keys")
 

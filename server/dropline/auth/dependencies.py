@@ -3,10 +3,12 @@
 from dataclasses import dataclass
 from typing import Annotated
 
-from fastapi import Depends, Request
+from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy import bindparam, select
 
+from dropline.api_keys.authentication import authenticate_api_key
+from dropline.api_keys.secret_format import is_api_key
 from dropline.auth.access_tokens import verify_access_token
 from dropline.auth.caller import Caller
 from dropline.auth.permissions import Permission
@@ -39,10 +41,12 @@ async def authenticate_member(uow: UnitOfWork, access_token: str) -> Caller:
 class RequirePermission:
     permission: Permission
 
-    async def __call__(self, request: Request, uow: Uow, credentials: BearerCredentials) -> Caller:
+    async def __call__(self, uow: Uow, credentials: BearerCredentials) -> Caller:
         if credentials is None:
             raise UnauthenticatedError("The header Authorization: Bearer <token> is missing")
-        caller = await authenticate_member(uow, credentials.credentials)
+        token = credentials.credentials
+        authenticate = authenticate_api_key if is_api_key(token) else authenticate_member
+        caller = await authenticate(uow, token)
         if self.permission not in caller.permissions:
             raise ForbiddenError(f"This route requires the permission {self.permission}")
         return caller

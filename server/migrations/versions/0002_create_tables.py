@@ -45,6 +45,38 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_partners")),
     )
     op.create_table(
+        "api_keys",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("partner_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "env",
+            sa.Enum("test", "live", name="apikeyenv", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("prefix", sa.Text(), nullable=False),
+        sa.Column("secret_hash", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("active", "revoked", name="apikeystatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["partner_id"], ["partners.id"], name=op.f("fk_api_keys_partner_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_api_keys")),
+        sa.UniqueConstraint("secret_hash", name=op.f("uq_api_keys_secret_hash")),
+    )
+    op.create_index(
+        op.f("ix_api_keys_partner_id_created_at_id"),
+        "api_keys",
+        ["partner_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "audit_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("partner_id", sa.Uuid(), nullable=False),
@@ -252,6 +284,38 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("partner_id", name=op.f("pk_subscriptions")),
+    )
+    op.create_table(
+        "api_request_logs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("partner_id", sa.Uuid(), nullable=False),
+        sa.Column("api_key_id", sa.Uuid(), nullable=False),
+        sa.Column("request_id", sa.Text(), nullable=False),
+        sa.Column("method", sa.Text(), nullable=False),
+        sa.Column("path", sa.Text(), nullable=False),
+        sa.Column("status_code", sa.Integer(), nullable=False),
+        sa.Column("error_code", sa.Text(), nullable=True),
+        sa.Column("duration_ms", sa.Integer(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["api_key_id"],
+            ["api_keys.id"],
+            name=op.f("fk_api_request_logs_api_key_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["partner_id"],
+            ["partners.id"],
+            name=op.f("fk_api_request_logs_partner_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_api_request_logs")),
+    )
+    op.create_index(
+        op.f("ix_api_request_logs_partner_id_at_id"),
+        "api_request_logs",
+        ["partner_id", "at", "id"],
+        unique=False,
     )
     op.create_table(
         "deliveries",
@@ -469,6 +533,7 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_table("status_events")
     op.drop_table("deliveries")
+    op.drop_table("api_request_logs")
     op.drop_table("subscriptions")
     op.drop_table("riders")
     op.drop_table("partner_counters")
@@ -476,4 +541,5 @@ def downgrade() -> None:
     op.drop_table("locations")
     op.drop_table("idempotency_records")
     op.drop_table("audit_entries")
+    op.drop_table("api_keys")
     op.drop_table("partners")
