@@ -9,6 +9,8 @@ function createDirectoryPattern(directory) {
 }
 
 module.exports = mergeConfig(defaultConfig, {
+  // Babel inlines these variables, so a change must invalidate the transform cache.
+  cacheVersion: `${process.env.DROPLINE_API_URL} ${process.env.API_PORT}`,
   resolver: {
     blockList: ['server', 'build', 'screenshots'].map(createDirectoryPattern),
   },

@@ -1,15 +1,9 @@
-import { tz } from '@date-fns/tz';
-import { format, isValid, parse } from 'date-fns';
 import { useState, type CSSProperties } from 'react';
 
 import { Button, Sheet } from '../../src/components/shared';
 import type { DateTimePickerProps } from '../../src/services/dateTimePicker.types';
 import { colors, radii, sizes, spacing } from '../../src/theme';
-
-const INPUTS = {
-  date: { type: 'date', pattern: 'yyyy-MM-dd' },
-  datetime: { type: 'datetime-local', pattern: "yyyy-MM-dd'T'HH:mm" },
-};
+import { getLocalDateTime, parseLocalDateTime } from '../../src/utils/time';
 
 const inputStyle: CSSProperties = {
   height: sizes.control,
@@ -21,21 +15,20 @@ const inputStyle: CSSProperties = {
 
 export function BrowserDateTimePicker(props: DateTimePickerProps) {
   const { title, mode, initialValue, timeZone, minimumDate, maximumDate } = props;
-  const { type, pattern } = INPUTS[mode];
-  const formatDate = (date: Date) => format(date, pattern, { in: tz(timeZone) });
+  const formatDate = (date: Date) =>
+    getLocalDateTime(date, timeZone).slice(0, mode === 'date' ? 10 : undefined);
   const [text, setText] = useState(formatDate(initialValue));
-  const value = new Date(parse(text, pattern, initialValue, { in: tz(timeZone) }).getTime());
+  const confirmValue = () =>
+    props.onConfirm(parseLocalDateTime(mode === 'date' ? `${text}T12:00` : text, timeZone));
 
   return (
     <Sheet
       title={title}
       onClose={props.onCancel}
-      footer={
-        <Button label="Done" isDisabled={!isValid(value)} onPress={() => props.onConfirm(value)} />
-      }
+      footer={<Button label="Done" isDisabled={text === ''} onPress={confirmValue} />}
     >
       <input
-        type={type}
+        type={mode === 'date' ? 'date' : 'datetime-local'}
         aria-label={title}
         data-testid="date-time-input"
         value={text}

@@ -3,28 +3,26 @@ import notifee, { AndroidImportance, EventType, type Event } from '@notifee/reac
 import { colors } from '../../theme';
 import type { PushListener, PushMessage, PushService, Unsubscribe } from '../push.types';
 
-export interface MessageSource {
-  /** Calls `listener` for each new message until the returned function is called. */
-  subscribe(listener: PushListener): Unsubscribe;
-}
+/** Calls `listener` for each new message until the returned function is called. */
+type SubscribeToMessages = (listener: PushListener) => Unsubscribe;
 
 const CHANNEL = { id: 'alerts', name: 'Alerts', importance: AndroidImportance.HIGH };
 
-/** Shows the messages of `source` as local notifications. Create one, when the app starts. */
+/** Shows messages as local notifications. Create one, when the app starts. */
 export class NotifeePushService implements PushService {
   private readonly messageListeners = new Set<PushListener>();
   private readonly openListeners = new Set<(messageId: string) => void>();
-  private unsubscribeFromSource: Unsubscribe | null = null;
+  private unsubscribeFromMessages: Unsubscribe | null = null;
   /** A tap that launches the app arrives before any screen listens. */
   private pendingOpenId: string | null = null;
 
-  constructor(private readonly source: MessageSource) {
+  constructor(private readonly subscribeToMessages: SubscribeToMessages) {
     notifee.onForegroundEvent(event => this.handleEvent(event));
     notifee.onBackgroundEvent(async event => this.handleEvent(event));
   }
 
   async register(): Promise<void> {
-    this.unsubscribeFromSource ??= this.source.subscribe(message =>
+    this.unsubscribeFromMessages ??= this.subscribeToMessages(message =>
       this.messageListeners.forEach(listener => listener(message)),
     );
     // If the member refuses, the system drops the notifications and the inbox still has them.
@@ -32,8 +30,8 @@ export class NotifeePushService implements PushService {
   }
 
   async unregister(): Promise<void> {
-    this.unsubscribeFromSource?.();
-    this.unsubscribeFromSource = null;
+    this.unsubscribeFromMessages?.();
+    this.unsubscribeFromMessages = null;
     await notifee.cancelAllNotifications();
   }
 
