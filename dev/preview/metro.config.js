@@ -20,5 +20,7 @@ module.exports = mergeConfig(phoneConfig, {
   },
   transformer: {
     assetRegistryPath: 'react-native-web/dist/modules/AssetRegistry',
+    // The default is an absolute path, which keeps checkouts from sharing Metro's cache.
+    asyncRequireModulePath: 'metro-runtime/src/modules/asyncRequire',
   },
 });
