@@ -2,6 +2,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from dropline.auth.permissions import ROLE_PERMISSIONS, Permission
+from dropline.core.errors import ForbiddenError
 from dropline.members.models import Member
 from dropline.partners.models import Partner
 
@@ -24,3 +25,8 @@ class Caller:
     @classmethod
     def for_member(cls, member: Member, partner: Partner) -> "Caller":
         return cls(partner, member.email, ROLE_PERMISSIONS[member.role], member=member)
+
+    def require_member(self) -> Member:
+        if self.member is None:
+            raise ForbiddenError("This route requires a member's access token")
+        return self.member

@@ -215,6 +215,28 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'active'"),
     )
     op.create_table(
+        "outgoing_mails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("partner_id", sa.Uuid(), nullable=True),
+        sa.Column("encrypted_message", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["partner_id"],
+            ["partners.id"],
+            name=op.f("fk_outgoing_mails_partner_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outgoing_mails")),
+    )
+    op.create_index(
+        op.f("ix_outgoing_mails_next_attempt_at"),
+        "outgoing_mails",
+        ["next_attempt_at"],
+        unique=False,
+    )
+    op.create_table(
         "partner_counters",
         sa.Column("partner_id", sa.Uuid(), nullable=False),
         sa.Column("last_change_at", sa.DateTime(timezone=True), nullable=False),
@@ -493,6 +515,58 @@ def upgrade() -> None:
         "uq_deliveries_reference", "deliveries", ["partner_id", "is_test", "reference"], unique=True
     )
     op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "delivery_limit_near",
+                "delivery_limit_reached",
+                "webhook_disabled",
+                "invoice_issued",
+                "invoice_overdue",
+                "delivery_failed",
+                "no_courier",
+                "order_cancelled",
+                "order_needs_review",
+                name="alertkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("subject_id", sa.Uuid(), nullable=True),
+        sa.Column("dedupe_key", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_notifications_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+        sa.UniqueConstraint(
+            "member_id", "dedupe_key", name=op.f("uq_notifications_member_id_dedupe_key")
+        ),
+    )
+    op.create_index(
+        op.f("ix_notifications_member_id_created_at_id"),
+        "notifications",
+        ["member_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["member_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_table(
         "status_events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("delivery_id", sa.Uuid(), nullable=False),
@@ -532,11 +606,13 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("status_events")
+    op.drop_table("notifications")
     op.drop_table("deliveries")
     op.drop_table("api_request_logs")
     op.drop_table("subscriptions")
     op.drop_table("riders")
     op.drop_table("partner_counters")
+    op.drop_table("outgoing_mails")
     op.drop_table("members")
     op.drop_table("locations")
     op.drop_table("idempotency_records")
