@@ -4,7 +4,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ColumnElement, ForeignKey, Index, and_, literal_column
+from sqlalchemy import BigInteger, ColumnElement, ForeignKey, Index, and_, literal_column, or_
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from dropline.core.database import Base, JsonObject, PartnerId, PrimaryKey
@@ -87,6 +87,8 @@ class Delivery(Base):
     currency: Mapped[str]
     cod_amount: Mapped[Decimal | None]
     cod_collected: Mapped[Decimal | None]
+    # Written only by cash_settlements. It is no part of the API's delivery.
+    cash_settlement_id: Mapped[UUID | None]
     fee_quoted: Mapped[Decimal | None]
     fee_final: Mapped[Decimal | None]
 
@@ -135,6 +137,12 @@ IS_DELIVERED = match_statuses([DeliveryStatus.DELIVERED])
 IS_FAILED_OR_CANCELLED = match_statuses([DeliveryStatus.FAILED, DeliveryStatus.CANCELLED])
 IS_ACTIVE_AND_LIVE = and_(IS_ACTIVE, ~Delivery.is_test)
 IS_UNASSIGNED = and_(IS_ACTIVE_AND_LIVE, Delivery.assignee_id.is_(None))
+HAS_UNSETTLED_CASH = and_(
+    IS_DELIVERED,
+    ~Delivery.is_test,
+    or_(Delivery.cod_amount > literal_column("0"), Delivery.cod_collected > literal_column("0")),
+    Delivery.cash_settlement_id.is_(None),
+)
 
 _SCOPE = (Delivery.partner_id, Delivery.is_test)
 _CREATION_ORDER = (*_SCOPE, Delivery.created_at, Delivery.id)
@@ -146,6 +154,21 @@ Index("ix_deliveries_delivered", *_CREATION_ORDER, postgresql_where=IS_DELIVERED
 Index("ix_deliveries_failed_cancelled", *_CREATION_ORDER, postgresql_where=IS_FAILED_OR_CANCELLED)
 Index("ix_deliveries_active_assignee", Delivery.assignee_id, postgresql_where=IS_ACTIVE_AND_LIVE)
 Index("ix_deliveries_unassigned", Delivery.dispatch_at, postgresql_where=IS_UNASSIGNED)
+Index(
+    "ix_deliveries_unsettled_cash",
+    Delivery.partner_id,
+    Delivery.fulfilled_by,
+    Delivery.assignee_id,
+    Delivery.id,
+    postgresql_include=["cod_amount", "cod_collected"],
+    postgresql_where=HAS_UNSETTLED_CASH,
+)
+Index(
+    "ix_deliveries_cash_settlement",
+    Delivery.cash_settlement_id,
+    Delivery.id,
+    postgresql_where=Delivery.cash_settlement_id.is_not(None),
+)
 Index(
     "ix_deliveries_search",
     Delivery.search_text,

@@ -340,6 +340,43 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "cash_settlements",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("partner_id", sa.Uuid(), nullable=False),
+        sa.Column("rider_id", sa.Uuid(), nullable=True),
+        sa.Column("holder_name", sa.Text(), nullable=False),
+        sa.Column("delivery_count", sa.Integer(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("expected", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("collected", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("remitted", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("settled_by", sa.Text(), nullable=False),
+        sa.Column("settled_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["partner_id"],
+            ["partners.id"],
+            name=op.f("fk_cash_settlements_partner_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["rider_id"],
+            ["riders.id"],
+            name=op.f("fk_cash_settlements_rider_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cash_settlements")),
+    )
+    op.create_index(
+        op.f("ix_cash_settlements_partner_id_settled_at_id"),
+        "cash_settlements",
+        ["partner_id", "settled_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_cash_settlements_rider_id"), "cash_settlements", ["rider_id"], unique=False
+    )
+    op.create_table(
         "deliveries",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("partner_id", sa.Uuid(), nullable=False),
@@ -374,6 +411,7 @@ def upgrade() -> None:
         sa.Column("currency", sa.Text(), nullable=False),
         sa.Column("cod_amount", sa.Numeric(precision=16, scale=2), nullable=True),
         sa.Column("cod_collected", sa.Numeric(precision=16, scale=2), nullable=True),
+        sa.Column("cash_settlement_id", sa.Uuid(), nullable=True),
         sa.Column("fee_quoted", sa.Numeric(precision=16, scale=2), nullable=True),
         sa.Column("fee_final", sa.Numeric(precision=16, scale=2), nullable=True),
         sa.Column(
@@ -472,6 +510,13 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
+        "ix_deliveries_cash_settlement",
+        "deliveries",
+        ["cash_settlement_id", "id"],
+        unique=False,
+        postgresql_where=sa.text("cash_settlement_id IS NOT NULL"),
+    )
+    op.create_index(
         "ix_deliveries_created",
         "deliveries",
         ["partner_id", "is_test", "created_at", "id"],
@@ -506,6 +551,16 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text(
             "status IN ('created', 'assigned', 'picked_up', 'in_transit') AND NOT is_test AND assignee_id IS NULL"
+        ),
+    )
+    op.create_index(
+        "ix_deliveries_unsettled_cash",
+        "deliveries",
+        ["partner_id", "fulfilled_by", "assignee_id", "id"],
+        unique=False,
+        postgresql_include=["cod_amount", "cod_collected"],
+        postgresql_where=sa.text(
+            "status IN ('delivered') AND NOT is_test AND (cod_amount > 0 OR cod_collected > 0) AND cash_settlement_id IS NULL"
         ),
     )
     op.create_index(
@@ -608,6 +663,7 @@ def downgrade() -> None:
     op.drop_table("status_events")
     op.drop_table("notifications")
     op.drop_table("deliveries")
+    op.drop_table("cash_settlements")
     op.drop_table("api_request_logs")
     op.drop_table("subscriptions")
     op.drop_table("riders")
