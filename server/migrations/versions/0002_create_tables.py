@@ -45,6 +45,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_partners")),
     )
     op.create_table(
+        "places",
+        sa.Column("id", sa.BigInteger(), autoincrement=False, nullable=False),
+        sa.Column(
+            "precision",
+            sa.Enum("address", "street", "area", name="precision", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("locality", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_places")),
+    )
+    op.create_table(
         "api_keys",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("partner_id", sa.Uuid(), nullable=False),
@@ -133,6 +147,25 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_audit_entries_target_id"), "audit_entries", ["target_id"], unique=False
     )
+    op.create_table(
+        "house_numbers",
+        sa.Column("place_id", sa.BigInteger(), nullable=False),
+        sa.Column("numeric_part", sa.Integer(), nullable=False),
+        sa.Column("number", sa.Text(collation="C"), nullable=False),
+        sa.Column("grid_cell", sa.BigInteger(), nullable=False),
+        sa.Column("district", sa.Text(), nullable=False),
+        sa.Column("locality", sa.Text(), nullable=False),
+        sa.Column("postcode", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["place_id"], ["places.id"], name=op.f("fk_house_numbers_place_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint(
+            "place_id", "numeric_part", "number", "grid_cell", name=op.f("pk_house_numbers")
+        ),
+    )
+    op.create_index(op.f("ix_house_numbers_lat_lng"), "house_numbers", ["lat", "lng"], unique=False)
     op.create_table(
         "idempotency_records",
         sa.Column("partner_id", sa.Uuid(), nullable=False),
@@ -249,6 +282,42 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("partner_id", name=op.f("pk_partner_counters")),
+    )
+    op.create_table(
+        "pinned_addresses",
+        sa.Column("partner_id", sa.Uuid(), nullable=False),
+        sa.Column("address_key", sa.Text(collation="C"), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["partner_id"],
+            ["partners.id"],
+            name=op.f("fk_pinned_addresses_partner_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("partner_id", "address_key", name=op.f("pk_pinned_addresses")),
+    )
+    op.create_index(
+        op.f("ix_pinned_addresses_address_key"),
+        "pinned_addresses",
+        ["address_key"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"address_key": "gin_trgm_ops"},
+    )
+    op.create_table(
+        "place_search_keys",
+        sa.Column("key", sa.Text(collation="C"), nullable=False),
+        sa.Column("place_id", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["place_id"],
+            ["places.id"],
+            name=op.f("fk_place_search_keys_place_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("key", "place_id", name=op.f("pk_place_search_keys")),
     )
     op.create_table(
         "riders",
@@ -667,11 +736,15 @@ def downgrade() -> None:
     op.drop_table("api_request_logs")
     op.drop_table("subscriptions")
     op.drop_table("riders")
+    op.drop_table("place_search_keys")
+    op.drop_table("pinned_addresses")
     op.drop_table("partner_counters")
     op.drop_table("outgoing_mails")
     op.drop_table("members")
     op.drop_table("locations")
     op.drop_table("idempotency_records")
+    op.drop_table("house_numbers")
     op.drop_table("audit_entries")
     op.drop_table("api_keys")
+    op.drop_table("places")
     op.drop_table("partners")

@@ -1,0 +1,165 @@
+"""Address search over the gazetteer, a partner's pins and pasted positions."""
+
+from dataclasses import replace
+
+from dropline.core.geometry import Point, compute_distance_km
+from dropline.core.runtime import UnitOfWork
+from dropline.geo import coordinates
+from dropline.geo.candidates import Candidate
+from dropline.geo.gazetteer import find_candidates, find_nearest_house, get_key_weights
+from dropline.geo.matching import EXTRA_TERM_COST, AddressQuery, Match, match_candidate
+from dropline.geo.models import Precision
+from dropline.geo.pins import build_address_key, search_pins
+from dropline.geo.schemas import AddressResult, AddressSource
+from dropline.geo.terms import split_terms
+from dropline.geo.towns import get_town_index
+from dropline.partners.models import Partner
+
+MAX_RESULTS = 8
+MAX_PIN_RESULTS = 3
+MAX_PIN_CORRECTION_KM = 0.5
+REVERSE_LOOKUP_RADIUS_KM = 0.06
+DISTANT_KM = 60
+DISTANT_COST = 50
+# Candidates of one name that are closer than this are the same place.
+SAME_PLACE_KM = {Precision.ADDRESS: 0.1, Precision.STREET: 10, Precision.AREA: 10}
+
+
+async def search_addresses(
+    uow: UnitOfWork, partner: Partner, text: str, near: Point | None
+) -> list[AddressResult]:
+    if point := await locate_pasted_position(uow, partner, text, near):
+        return [await _describe_position(uow, partner, point, Precision.ADDRESS, near)]
+    if point := coordinates.parse_view_center(text):
+        return [await _describe_position(uow, partner, point, Precision.STREET, near)]
+    if coordinates.is_link(text):
+        return []
+
+    matches = await rank_matches(uow, partner, text, near)
+    results = [to_address_result(match.candidate, partner, near) for match in select_best(matches)]
+    pinned_results = [
+        _create_result(pin.address, Point(pin.lat, pin.lng), AddressSource.PIN, near)
+        for pin in await search_pins(uow, partner.id, text)
+    ]
+    return _merge_pins(results, pinned_results)[:MAX_RESULTS]
+
+
+async def rank_matches(
+    uow: UnitOfWork, partner: Partner, text: str, near: Point | None
+) -> list[Match]:
+    """Return the gazetteer's matches, best first, and nearest first among equals."""
+    town_index = await get_town_index(partner.country)
+    query = AddressQuery.parse(text, town_index.country.name)
+    if not query.terms:
+        return []
+    towns = town_index.find_towns({key for key, _ in get_key_weights(query)})
+    named_towns = (town for town in towns if set(split_terms(town.name)) <= set(query.terms))
+    origin = near or next(named_towns, town_index.country.towns[0]).point
+    candidates = await find_candidates(uow.session, query, origin)
+    candidates += [town.to_candidate() for town in towns]
+
+    ranked_matches = []
+    for candidate in candidates:
+        if match := match_candidate(query, candidate):
+            distance_km = compute_distance_km(origin, candidate.point)
+            if near and distance_km > DISTANT_KM:
+                match = replace(match, cost=match.cost + DISTANT_COST)
+            ranked_matches.append((match.cost, distance_km, match))
+    return [match for *_, match in sorted(ranked_matches, key=lambda ranked: ranked[:2])]
+
+
+def select_best(matches: list[Match]) -> list[Match]:
+    """Drop duplicates, and the matches that are much worse than the first."""
+    selected: list[Match] = []
+    for match in matches:
+        if len(selected) == MAX_RESULTS or match.cost > matches[0].cost + EXTRA_TERM_COST:
+            break
+        if not any(is_same_place(match.candidate, other.candidate) for other in selected):
+            selected.append(match)
+    return selected
+
+
+def is_same_place(first: Candidate, second: Candidate) -> bool:
+    return (
+        first.precision == second.precision
+        and split_terms(first.number) == split_terms(second.number)
+        and build_address_key(first.name) == build_address_key(second.name)
+        and compute_distance_km(first.point, second.point) < SAME_PLACE_KM[first.precision]
+    )
+
+
+async def locate_pasted_position(
+    uow: UnitOfWork, partner: Partner, text: str, near: Point | None
+) -> Point | None:
+    """Return the point of coordinates, a map link's marker or a plus code."""
+    if point := coordinates.parse_position(text):
+        return point
+    plus_code = coordinates.split_plus_code(text)
+    if plus_code is None:
+        return None
+    code, area_text = plus_code
+    matches = await rank_matches(uow, partner, area_text, near)
+    areas = (match.candidate for match in matches if match.is_reliable)
+    return coordinates.decode_plus_code(code, next((area.point for area in areas), near))
+
+
+async def find_address_at(uow: UnitOfWork, partner: Partner, point: Point) -> str | None:
+    house = await find_nearest_house(uow.session, point, REVERSE_LOOKUP_RADIUS_KM)
+    return to_address_result(house, partner, None).address if house else None
+
+
+def to_address_result(candidate: Candidate, partner: Partner, near: Point | None) -> AddressResult:
+    title, area_names = candidate.format_title(partner.country), candidate.get_area_names()
+    address = ", ".join(dict.fromkeys([title, *area_names[:1]]))
+    result = _create_result(address, candidate.point, AddressSource.GAZETTEER, near)
+    return result.model_copy(
+        update={"title": title, "subtitle": ", ".join(area_names), "precision": candidate.precision}
+    )
+
+
+async def _describe_position(
+    uow: UnitOfWork, partner: Partner, point: Point, precision: Precision, near: Point | None
+) -> AddressResult:
+    position_text = f"{point.lat:.5f}, {point.lng:.5f}"
+    address = await find_address_at(uow, partner, point)
+    result = _create_result(address or position_text, point, AddressSource.COORDINATES, near)
+    subtitle = f"Near {address}" if address else ""
+    return result.model_copy(
+        update={"title": position_text, "subtitle": subtitle, "precision": precision}
+    )
+
+
+def _create_result(
+    address: str, point: Point, source: AddressSource, near: Point | None
+) -> AddressResult:
+    title, _, subtitle = address.partition(",")
+    return AddressResult(
+        address=address,
+        title=title,
+        subtitle=subtitle.strip(),
+        lat=point.lat,
+        lng=point.lng,
+        precision=Precision.ADDRESS,
+        source=source,
+        distance_km=round(compute_distance_km(near, point), 2) if near else None,
+    )
+
+
+def _merge_pins(results: list[AddressResult], pins: list[AddressResult]) -> list[AddressResult]:
+    """A pin replaces the gazetteer's entry for its address, since the partner has confirmed it.
+
+    The other pins come first, unless the text matches a house number.
+    """
+    merged = [next((pin for pin in pins if _is_pin_of(pin, result)), result) for result in results]
+    other_pins = [pin for pin in pins if pin not in merged][:MAX_PIN_RESULTS]
+    index = 1 if results and results[0].precision is Precision.ADDRESS else 0
+    return merged[:index] + other_pins + merged[index:]
+
+
+def _is_pin_of(pin: AddressResult, result: AddressResult) -> bool:
+    distance_km = compute_distance_km(Point(pin.lat, pin.lng), Point(result.lat, result.lng))
+    return (
+        result.precision is Precision.ADDRESS
+        and build_address_key(pin.title) == build_address_key(result.title)
+        and distance_km < MAX_PIN_CORRECTION_KM
+    )
