@@ -1,8 +1,12 @@
 from fastapi import APIRouter
 
-import dropline.audit.models
-import dropline.locations.models
-import dropline.members.models
-import dropline.partners.service  # noqa: F401
+from dropline.partners.regions import build_region_list
+from dropline.partners.schemas import RegionList
 
-router = APIRouter()
+router = APIRouter(tags=["Partner"])
+
+
+@router.get("/regions")
+async def list_regions() -> RegionList:
+    """List the countries and currencies that a partner can sign up with."""
+    return build_region_list()
