@@ -1,0 +1,5 @@
+{% extends "mail/base.html" %}
+{% block content %}
+<p>Someone tried to sign up for Dropline with this e-mail address, which already has an account.</p>
+<p>If that was you, sign in instead, or tap “Forgot password?” in the app. Otherwise, ignore this e-mail. Your account has not changed.</p>
+{% endblock %}
