@@ -1,0 +1,58 @@
+import pytest
+
+from tests.support.accounts import get_outcome
+
+
+async def delete_business(business, confirmation="Test Kitchen"):
+    return await business.owner.post("/partner/deletion", json={"confirmation": confirmation})
+
+
+async def test_deletion_ends_every_login(business):
+    await business.create_delivery("delivered")
+
+    response = await delete_business(business)
+
+    assert response.status_code == 204
+    assert (await business.viewer.get("/session")).status_code == 401
+
+
+async def test_deletion_removes_only_the_partners_files(business, other_business, runtime):
+    own_key, other_key = (f"{item.partner.id}/photo.jpg" for item in (business, other_business))
+    for key in (own_key, other_key):
+        await runtime.storage.write_file(key, b"photo")
+
+    await delete_business(business)
+
+    assert await runtime.storage.read_file(other_key) == b"photo"
+    with pytest.raises(FileNotFoundError):
+        await runtime.storage.read_file(own_key)
+
+
+async def test_deletion_requires_the_partners_name(business):
+    response = await delete_business(business, confirmation="Other Name")
+
+    assert response.json()["errors"][0]["code"] == "confirmation_mismatch"
+
+
+async def test_active_delivery_blocks_deletion(business):
+    await business.create_delivery()
+
+    response = await delete_business(business)
+
+    assert get_outcome(response) == (409, "active_deliveries")
+    assert response.json()["activeCount"] == 1
+
+
+async def test_check_reports_the_refusal_in_advance(business):
+    await business.create_delivery()
+
+    assert get_outcome(await business.owner.get("/partner/deletion")) == (409, "active_deliveries")
+
+
+async def test_address_can_sign_up_again_after_deletion(accounts):
+    tokens = await accounts.create_account()
+    await accounts.send(tokens, "POST", "/partner/deletion", json={"confirmation": "Test Bakery"})
+
+    new_tokens = await accounts.create_account()
+
+    assert (await accounts.get_session(new_tokens)).status_code == 200

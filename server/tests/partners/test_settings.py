@@ -1,0 +1,63 @@
+import pytest
+
+from dropline.core.regions import REGIONS
+
+
+async def get_partner(business):
+    return (await business.owner.get("/session")).json()["partner"]
+
+
+async def test_regions_are_public_and_name_every_supported_country(anonymous_client):
+    countries = (await anonymous_client.get("/regions")).json()["countries"]
+
+    assert {country["code"] for country in countries} == set(REGIONS.countries)
+    assert {
+        "code": "UY",
+        "name": "Uruguay",
+        "currency": "UYU",
+        "timeZones": ["America/Montevideo"],
+    } in countries
+
+
+@pytest.mark.parametrize(
+    "changes",
+    [
+        {"name": "New Name"},
+        {"defaultMode": "hybrid"},
+        {"timeZone": "Asia/Kolkata"},
+        {"autoAssignRiders": True},
+        {"autoHandoffMinutes": 10},
+        {"requiresDeliveryPin": True},
+    ],
+)
+async def test_update_changes_only_the_given_field(business, changes):
+    before = await get_partner(business)
+
+    await business.owner.patch("/partner", json=changes)
+
+    assert await get_partner(business) == before | changes
+
+
+async def test_null_turns_the_automatic_handoff_off(business):
+    await business.owner.patch("/partner", json={"autoHandoffMinutes": 10})
+
+    await business.owner.patch("/partner", json={"autoHandoffMinutes": None})
+
+    assert (await get_partner(business))["autoHandoffMinutes"] is None
+
+
+@pytest.mark.parametrize(
+    "changes", [{"name": ""}, {"timeZone": "UTC+3"}, {"autoHandoffMinutes": 0}, {"currency": "USD"}]
+)
+async def test_invalid_change_is_named(business, changes):
+    response = await business.owner.patch("/partner", json=changes)
+
+    assert [error["field"] for error in response.json()["errors"]] == list(changes)
+
+
+async def test_audit_entry_holds_only_the_changed_fields(business):
+    await business.owner.patch("/partner", json={"name": "Test Kitchen", "defaultMode": "hybrid"})
+
+    entry = (await business.owner.get("/audit")).json()["items"][0]
+
+    assert (entry["before"], entry["after"]) == ({"defaultMode": "self"}, {"defaultMode": "hybrid"})
