@@ -5,6 +5,7 @@ from pathlib import Path
 
 from pydantic import SecretStr
 
+from dropline.core.auth_policy import AuthPolicy
 from dropline.core.destinations import DestinationPolicy
 from dropline.core.runtime import Runtime
 from dropline.core.settings import Settings
@@ -29,4 +30,9 @@ class DevSettings(Settings):
 
 
 def create_dev_runtime(settings: Settings) -> Runtime:
-    return Runtime(settings, destination_policy=DestinationPolicy(allows_loopback=True))
+    return Runtime(
+        settings,
+        # End-to-end tests sign up many businesses from one address.
+        auth_policy=AuthPolicy(throttles_client_addresses=False),
+        destination_policy=DestinationPolicy(allows_loopback=True),
+    )

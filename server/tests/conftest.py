@@ -8,12 +8,14 @@ from sqlalchemy import text
 from dev.database import add_database_suffix, drop_database, prepare_database
 from dev.settings import DevSettings
 from dev.stand_ins import ManualClock, RecordingJobQueue
+from dropline.core.auth_policy import AuthPolicy
 from dropline.core.database import Base
 from dropline.core.destinations import DestinationPolicy
 from dropline.core.logging import configure_logging
 from dropline.core.runtime import Runtime
 from dropline.main import create_app
 from dropline.worker import JOBS
+from tests.support.accounts import Accounts
 from tests.support.api_keys import create_api_key
 from tests.support.business import create_bearer_auth, create_business
 
@@ -54,6 +56,7 @@ async def runtime(app, clock):
     runtime = app.state.runtime
     runtime.clock = clock
     runtime.job_queue = RecordingJobQueue()
+    runtime.auth_policy = AuthPolicy(bcrypt_rounds=4, min_response_seconds=0)
     runtime.destination_policy = DestinationPolicy()
     yield runtime
     # Partners go first, since the audit trigger allows a DELETE only after theirs.
@@ -76,6 +79,11 @@ def create_client(app, runtime):
 @pytest.fixture
 def anonymous_client(create_client):
     return create_client()
+
+
+@pytest.fixture
+def accounts(runtime, anonymous_client):
+    return Accounts(runtime, anonymous_client)
 
 
 @pytest.fixture

@@ -7,6 +7,7 @@ from datetime import datetime, timedelta
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dropline.core.auth_policy import AuthPolicy
 from dropline.core.clock import Clock, SystemClock
 from dropline.core.database import create_engine
 from dropline.core.destinations import DestinationPolicy
@@ -21,11 +22,13 @@ class Runtime:
         settings: Settings,
         *,
         clock: Clock | None = None,
+        auth_policy: AuthPolicy | None = None,
         destination_policy: DestinationPolicy | None = None,
         job_queue: JobQueue | None = None,
     ) -> None:
         self.settings = settings
         self.clock = clock or SystemClock()
+        self.auth_policy = auth_policy or AuthPolicy()
         self.destination_policy = destination_policy or DestinationPolicy()
         self.job_queue = job_queue or CeleryJobQueue(settings)
         self.engine = create_engine(settings)
