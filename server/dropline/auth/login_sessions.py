@@ -6,10 +6,9 @@ from uuid import UUID
 import jwt
 from sqlalchemy import delete
 
-from dropline.auth.access_tokens import ALGORITHM, issue_access_token
+from dropline.auth.access_tokens import ALGORITHM, issue_access_token, load_signing_key
 from dropline.auth.models import LoginSession
 from dropline.auth.schemas import TokenPair
-from dropline.core.crypto import derive_key
 from dropline.core.database import generate_id
 from dropline.core.errors import UnauthenticatedError
 from dropline.core.runtime import UnitOfWork
@@ -70,13 +69,13 @@ def _issue_tokens(uow: UnitOfWork, login_session: LoginSession) -> TokenPair:
     claims = {"sid": str(login_session.id), "generation": login_session.generation}
     return TokenPair(
         access_token=issue_access_token(uow.runtime, login_session.member_id),
-        refresh_token=jwt.encode(claims, derive_key(uow.settings, KEY_PURPOSE), ALGORITHM),
+        refresh_token=jwt.encode(claims, load_signing_key(uow.settings, KEY_PURPOSE), ALGORITHM),
     )
 
 
 def _decode_refresh_token(uow: UnitOfWork, refresh_token: str) -> tuple[UUID, int]:
     try:
-        claims = jwt.decode(refresh_token, derive_key(uow.settings, KEY_PURPOSE), [ALGORITHM])
+        claims = jwt.decode(refresh_token, load_signing_key(uow.settings, KEY_PURPOSE), [ALGORITHM])
     except jwt.InvalidTokenError as error:
         raise UnauthenticatedError("refreshToken is not a refresh token") from error
     return UUID(claims["sid"]), claims["generation"]

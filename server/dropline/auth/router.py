@@ -82,8 +82,7 @@ async def accept_invitation(uow: Uow, body: AcceptInvitationRequest) -> TokenPai
 @router.post("/auth/change-password")
 async def change_password(uow: Uow, caller: AnyMember, body: ChangePasswordRequest) -> TokenPair:
     """Set the password, revoke the member's refresh tokens, and return a new pair."""
-    assert caller.member
-    return await credentials.change_own_password(uow, caller.member, body)
+    return await credentials.change_own_password(uow, caller.require_member(), body)
 
 
 @router.get("/session")

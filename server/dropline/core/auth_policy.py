@@ -7,5 +7,5 @@ from dataclasses import dataclass
 class AuthPolicy:
     throttles_client_addresses: bool = True
     bcrypt_rounds: int = 12
-    # Longer than the database work of any route that takes or sends an e-mailed code.
-    min_response_seconds: float = 0.25
+    # Longer than one password hash plus the database work of any route that anyone can call.
+    min_response_seconds: float = 0.4

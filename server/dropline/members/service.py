@@ -21,10 +21,9 @@ async def lock_team(uow: UnitOfWork, caller: Caller) -> None:
     await uow.session.execute(
         select(Partner.id).where(Partner.id == caller.partner.id).with_for_update(key_share=True)
     )
-    assert caller.member
     is_owner = select(
         exists().where(
-            Member.id == caller.member.id,
+            Member.id == caller.require_member().id,
             Member.role == Role.OWNER,
             Member.status == MemberStatus.ACTIVE,
         )
@@ -62,8 +61,7 @@ async def remove_member(uow: UnitOfWork, caller: Caller, member_id: UUID) -> Non
 
 
 async def rename_own_profile(uow: UnitOfWork, caller: Caller, name: str) -> Member:
-    member = caller.member
-    assert member
+    member = caller.require_member()
     if member.name != name:
         before, member.name = {"name": member.name}, name
         await record_member_event(

@@ -59,6 +59,41 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_places")),
     )
     op.create_table(
+        "signups",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column("business_name", sa.Text(), nullable=False),
+        sa.Column(
+            "business_type",
+            sa.Enum(
+                "restaurant",
+                "supermarket",
+                "pharmacy",
+                "campus",
+                "ecommerce",
+                "enterprise",
+                name="businesstype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("country", sa.Text(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_signups")),
+    )
+    op.create_index(op.f("ix_signups_email"), "signups", ["email"], unique=False)
+    op.create_table(
+        "throttle_counters",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("request_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_throttle_counters")),
+    )
+    op.create_table(
         "api_keys",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("partner_id", sa.Uuid(), nullable=False),
@@ -639,6 +674,55 @@ def upgrade() -> None:
         "uq_deliveries_reference", "deliveries", ["partner_id", "is_test", "reference"], unique=True
     )
     op.create_table(
+        "email_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "verification",
+                "password_reset",
+                "invitation",
+                name="codepurpose",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("signup_id", sa.Uuid(), nullable=True),
+        sa.Column("member_id", sa.Uuid(), nullable=True),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_email_codes_member_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["signup_id"], ["signups.id"], name=op.f("fk_email_codes_signup_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_email_codes")),
+    )
+    op.create_index(op.f("ix_email_codes_email"), "email_codes", ["email"], unique=False)
+    op.create_index(op.f("ix_email_codes_member_id"), "email_codes", ["member_id"], unique=False)
+    op.create_index(op.f("ix_email_codes_signup_id"), "email_codes", ["signup_id"], unique=False)
+    op.create_table(
+        "login_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("generation", sa.Integer(), nullable=False),
+        sa.Column("rotated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_login_sessions_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_login_sessions")),
+    )
+    op.create_index(
+        op.f("ix_login_sessions_member_id"), "login_sessions", ["member_id"], unique=False
+    )
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("member_id", sa.Uuid(), nullable=False),
@@ -731,6 +815,8 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_table("status_events")
     op.drop_table("notifications")
+    op.drop_table("login_sessions")
+    op.drop_table("email_codes")
     op.drop_table("deliveries")
     op.drop_table("cash_settlements")
     op.drop_table("api_request_logs")
@@ -746,5 +832,7 @@ def downgrade() -> None:
     op.drop_table("house_numbers")
     op.drop_table("audit_entries")
     op.drop_table("api_keys")
+    op.drop_table("throttle_counters")
+    op.drop_table("signups")
     op.drop_table("places")
     op.drop_table("partners")
