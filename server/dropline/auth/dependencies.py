@@ -55,6 +55,7 @@ class RequirePermission:
 AnyMember = Annotated[Caller, Depends(RequirePermission(Permission.USE_ACCOUNT))]
 DeliveryReader = Annotated[Caller, Depends(RequirePermission(Permission.READ_DELIVERIES))]
 DeliveryWriter = Annotated[Caller, Depends(RequirePermission(Permission.WRITE_DELIVERIES))]
+CustomerReader = Annotated[Caller, Depends(RequirePermission(Permission.READ_CUSTOMERS))]
 FleetReader = Annotated[Caller, Depends(RequirePermission(Permission.READ_FLEET))]
 FleetWriter = Annotated[Caller, Depends(RequirePermission(Permission.WRITE_FLEET))]
 AnalyticsReader = Annotated[Caller, Depends(RequirePermission(Permission.READ_ANALYTICS))]

@@ -9,6 +9,7 @@ class Permission(StrEnum):
     USE_ACCOUNT = "account:use"
     READ_DELIVERIES = "deliveries:read"
     WRITE_DELIVERIES = "deliveries:write"
+    READ_CUSTOMERS = "customers:read"
     READ_FLEET = "fleet:read"
     WRITE_FLEET = "fleet:write"
     READ_ANALYTICS = "analytics:read"
@@ -32,6 +33,7 @@ VIEWER_PERMISSIONS = frozenset(
 )
 DISPATCHER_PERMISSIONS = VIEWER_PERMISSIONS | {
     Permission.WRITE_DELIVERIES,
+    Permission.READ_CUSTOMERS,
     Permission.WRITE_FLEET,
     Permission.MANAGE_IMPORTS,
     Permission.MANAGE_CASH,

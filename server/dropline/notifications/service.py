@@ -39,11 +39,16 @@ class Alert:
     dedupe_key: str | None = None
 
 
-async def notify_members(uow: UnitOfWork, partner: Partner, alert: Alert) -> None:
+async def notify_members(
+    uow: UnitOfWork, partner: Partner, alert: Alert, *, except_member: Member | None = None
+) -> None:
+    """Alert each member whose role receives the kind. `except_member` caused the alert."""
     members = await uow.session.scalars(
         select(Member).where(Member.partner_id == partner.id, Member.status == MemberStatus.ACTIVE)
     )
     for member in members.all():
+        if except_member and member.id == except_member.id:
+            continue
         if (
             alert.kind not in ROLE_ALERT_KINDS[member.role]
             or alert.kind in member.muted_alert_kinds
