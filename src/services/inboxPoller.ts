@@ -1,5 +1,5 @@
-import { sendRequest } from './api/client';
-import type { PushListener, PushMessage, Unsubscribe } from './push.types';
+import { listNotifications } from './api/generated/endpoints';
+import type { PushListener, Unsubscribe } from './push.types';
 
 export const INBOX_POLL_INTERVAL_MS = 20_000;
 const PAGE_SIZE = 10;
@@ -12,10 +12,7 @@ export function pollInbox(listener: PushListener): Unsubscribe {
 
   const pollOnce = async () => {
     // A failed poll loses nothing: the next one returns the same notifications.
-    const page = await sendRequest<{ items: (PushMessage & { readAt: string | null })[] }>({
-      url: '/notifications',
-      params: { limit: PAGE_SIZE },
-    }).catch(() => null);
+    const page = await listNotifications({ limit: PAGE_SIZE }).catch(() => null);
     if (isStopped) {
       return;
     }

@@ -1,3 +1,5 @@
+import { PushListener } from '../../components/alerts/PushListener';
+import { AlertsScreen } from '../../screens/alerts/AlertsScreen';
 import type { NavigationArea } from '../area.types';
 
 export type AlertsParamList = {
@@ -5,5 +7,6 @@ export type AlertsParamList = {
 };
 
 export const alertsArea: NavigationArea<AlertsParamList> = {
-  screens: {},
+  screens: { Alerts: AlertsScreen },
+  overlay: PushListener,
 };

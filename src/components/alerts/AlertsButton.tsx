@@ -1,0 +1,19 @@
+import Bell from 'lucide-react-native/icons/bell';
+
+import { useUnreadAlertCount } from '../../hooks/useAlerts';
+import { useAppNavigation } from '../../navigation/hooks';
+import { IconButton } from '../shared';
+
+export function AlertsButton() {
+  const navigation = useAppNavigation();
+  const unreadCount = useUnreadAlertCount();
+  return (
+    <IconButton
+      icon={Bell}
+      variant="onPrimary"
+      accessibilityLabel={unreadCount > 0 ? `Alerts, ${unreadCount} unread` : 'Alerts'}
+      badgeCount={unreadCount}
+      onPress={() => navigation.navigate('Alerts')}
+    />
+  );
+}

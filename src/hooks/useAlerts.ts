@@ -1,0 +1,53 @@
+import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import {
+  listNotifications,
+  markAllNotificationsRead,
+  markNotificationRead,
+} from '../services/api/generated/endpoints';
+
+export const alertKeys = {
+  all: ['alerts'] as const,
+  list: () => [...alertKeys.all, 'list'] as const,
+  unreadCount: () => [...alertKeys.all, 'unreadCount'] as const,
+};
+
+/** New alerts arrive through the PushService. This interval catches those read on another phone. */
+const UNREAD_COUNT_INTERVAL_MS = 60_000;
+
+export function useAlertsQuery() {
+  return useInfiniteQuery({
+    queryKey: alertKeys.list(),
+    queryFn: ({ pageParam }) => listNotifications({ cursor: pageParam }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: page => page.nextCursor,
+    select: data => data.pages.flatMap(page => page.items),
+  });
+}
+
+export function useUnreadAlertCount(): number {
+  const query = useQuery({
+    queryKey: alertKeys.unreadCount(),
+    queryFn: async () => (await listNotifications({ limit: 1 })).unreadCount,
+    refetchInterval: UNREAD_COUNT_INTERVAL_MS,
+  });
+  return query.data ?? 0;
+}
+
+export function useMarkAlertReadMutation() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (alertId: string) => markNotificationRead(alertId),
+    // The member has moved on to the alert's subject, and a failure only leaves the alert unread.
+    meta: { hasInlineError: true },
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: alertKeys.all }),
+  });
+}
+
+export function useMarkAllAlertsReadMutation() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => markAllNotificationsRead(),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: alertKeys.all }),
+  });
+}
