@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useSession } from '../../hooks/useSession';
+import { colors, radii, spacing } from '../../theme';
+import { formatMoney } from '../../utils/money';
+import { AppText } from '../shared';
+
+interface CashFiguresProps {
+  amounts: { expected: string; collected: string; remitted: string };
+}
+
+const FIGURE_LABELS = [
+  ['expected', 'Expected'],
+  ['collected', 'Collected'],
+  ['remitted', 'Handed in'],
+] as const;
+
+export function CashFigures({ amounts }: CashFiguresProps) {
+  const { partner } = useSession();
+  return (
+    <View style={styles.figures}>
+      {FIGURE_LABELS.map(([name, label]) => (
+        <View key={name} style={styles.figure}>
+          <AppText variant="caption" isMuted>
+            {label}
+          </AppText>
+          <AppText variant="bodyStrong">{formatMoney(amounts[name], partner.currency)}</AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.input,
+    backgroundColor: colors.background,
+  },
+  figure: { flexGrow: 1, gap: 2 },
+});
