@@ -1,4 +1,5 @@
 export * from './accounts';
+export * from './addresses';
 export * from './api';
 export * from './factories';
 export * from './fixtures';
