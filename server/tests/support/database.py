@@ -1,0 +1,47 @@
+from contextlib import contextmanager
+
+from sqlalchemy import event, func, select, update
+
+from dropline.billing.models import Subscription
+from dropline.partners.models import Partner
+
+
+async def count_rows(runtime, model, *conditions):
+    async with runtime.begin() as uow:
+        return await uow.session.scalar(select(func.count()).select_from(model).where(*conditions))
+
+
+async def read_rows(runtime, model, *conditions):
+    async with runtime.begin() as uow:
+        statement = select(model).where(*conditions).order_by(*model.__table__.primary_key)
+        return list(await uow.session.scalars(statement))
+
+
+async def update_partner(runtime, business, **values):
+    async with runtime.begin() as uow:
+        await uow.session.execute(
+            update(Partner).where(Partner.id == business.partner.id).values(**values)
+        )
+
+
+async def update_subscription(runtime, business, **values):
+    async with runtime.begin() as uow:
+        await uow.session.execute(
+            update(Subscription)
+            .where(Subscription.partner_id == business.partner.id)
+            .values(**values)
+        )
+
+
+@contextmanager
+def record_statements(runtime):
+    statements = []
+
+    def record(connection, cursor, statement, *arguments):
+        statements.append(statement)
+
+    event.listen(runtime.engine.sync_engine, "before_cursor_execute", record)
+    try:
+        yield statements
+    finally:
+        event.remove(runtime.engine.sync_engine, "before_cursor_execute", record)
