@@ -9,6 +9,7 @@ const PREVIEW_URL = getLocalUrl(PORTS.PREVIEW_PORT);
 const PROCESSES = [
   defineServerProcess('api', 'dev.api'),
   defineServerProcess('worker', 'dev.worker'),
+  defineServerProcess('receiver', 'dev.webhook_receiver'),
   { name: 'preview', command: 'tsx dev/preview/serve.ts' },
 ];
 const METRO_PROCESS = {
@@ -20,6 +21,7 @@ const ADDRESSES = {
   'Browser preview': PREVIEW_URL,
   API: API_URL,
   'Caught e-mail': `${API_URL}/dev/mail?to=ADDRESS`,
+  'Webhook receiver': getLocalUrl(PORTS.RECEIVER_PORT),
   'Metro for phones': `${getLocalUrl(PORTS.METRO_PORT)} (npm run android, npm run ios)`,
   'Demo logins': 'dev/demo-accounts.json',
 };

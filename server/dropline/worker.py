@@ -6,6 +6,7 @@ from collections.abc import Callable
 from functools import cache
 
 from celery import Celery
+from celery.signals import worker_process_shutdown
 
 from dropline.api_keys.tasks import JOBS as API_KEYS_JOBS
 from dropline.auth.tasks import JOBS as AUTH_JOBS
@@ -40,6 +41,12 @@ def create_worker(settings: Settings, create_runtime: Callable[[Settings], Runti
         loop = asyncio.new_event_loop()
         threading.Thread(target=loop.run_forever, name="event-loop", daemon=True).start()
         return create_runtime(settings), loop
+
+    @worker_process_shutdown.connect(weak=False)
+    def stop_process(**_: object) -> None:
+        """Let open webhook requests finish, so that a deployment sends no event twice."""
+        runtime, loop = start_process()
+        asyncio.run_coroutine_threadsafe(runtime.close(), loop).result()
 
     def register_job(job: Job) -> None:
         @celery.task(name=job.name, shared=False)

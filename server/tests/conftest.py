@@ -18,6 +18,7 @@ from dropline.worker import JOBS
 from tests.support.accounts import Accounts
 from tests.support.api_keys import create_api_key
 from tests.support.business import create_bearer_auth, create_business
+from tests.support.webhooks import create_fake_resolver
 
 START_TIME = datetime(2027, 3, 10, 15, 0, tzinfo=UTC)
 
@@ -57,7 +58,7 @@ async def runtime(app, clock):
     runtime.clock = clock
     runtime.job_queue = RecordingJobQueue()
     runtime.auth_policy = AuthPolicy(bcrypt_rounds=4, min_response_seconds=0)
-    runtime.destination_policy = DestinationPolicy()
+    runtime.destination_policy = DestinationPolicy(resolve_host=create_fake_resolver({}))
     yield runtime
     # Partners go first, since the audit trigger allows a DELETE only after theirs.
     table_names = ["partners", *(table.name for table in reversed(Base.metadata.sorted_tables))]

@@ -1,7 +1,7 @@
 """The resources of one process, and the unit of work that services receive."""
 
 from collections.abc import AsyncIterator, Callable, Coroutine
-from contextlib import asynccontextmanager
+from contextlib import AsyncExitStack, asynccontextmanager
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 
@@ -33,6 +33,8 @@ class Runtime:
         self.job_queue = job_queue or CeleryJobQueue(settings)
         self.engine = create_engine(settings)
         self.storage = FileStorage(settings.storage_url)
+        # Closes what a domain creates on first use, while the engine is still open.
+        self.exit_stack = AsyncExitStack()
 
     @asynccontextmanager
     async def begin(self) -> AsyncIterator["UnitOfWork"]:
@@ -46,6 +48,7 @@ class Runtime:
             await session.close()
 
     async def close(self) -> None:
+        await self.exit_stack.aclose()
         self.job_queue.close()
         await self.engine.dispose()
 

@@ -14,6 +14,7 @@ from dropline.deliveries.events import DeliveryChange, DeliveryEventType
 from dropline.deliveries.models import Delivery, FulfilledBy, StatusEvent
 from dropline.deliveries.presentation import to_delivery_data
 from dropline.deliveries.schemas import DeliveryData
+from dropline.webhooks.outbox import queue_delivery_events
 
 DISPATCH_JOB = "couriers.dispatch_deliveries"
 AUDITED_FIELDS = {
@@ -70,6 +71,7 @@ async def record_changes(
     await uow.session.flush()
     await _insert_status_events(uow, caller, changes)
     await record_audit_events(uow, caller, *map(_to_audit_event, changes))
+    await queue_delivery_events(uow, caller.partner.id, changes)
     if any(_can_start_dispatch(caller, change) for change in changes):
         uow.enqueue_job(DISPATCH_JOB)
 

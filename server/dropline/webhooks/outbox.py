@@ -93,7 +93,7 @@ async def queue_delivery_events(
 def queue_test_event(uow: UnitOfWork, endpoint_id: UUID) -> str:
     """Write a message that reports no delivery, and return its event id."""
     now = uow.now()
-    event = Event(
+    event = Event[dict[str, UUID]](
         type=TEST_EVENT_TYPE, timestamp=now, is_test=True, data={"endpointId": endpoint_id}
     )
     uow.session.add(

@@ -412,6 +412,37 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("partner_id", name=op.f("pk_subscriptions")),
     )
     op.create_table(
+        "webhook_endpoints",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("partner_id", sa.Uuid(), nullable=False),
+        sa.Column("url", sa.Text(), nullable=False),
+        sa.Column("events", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("include_test_events", sa.Boolean(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("encrypted_secret", sa.Text(), nullable=False),
+        sa.Column("encrypted_previous_secret", sa.Text(), nullable=True),
+        sa.Column("previous_secret_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_success_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_failure_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("failing_since", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("disabled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["partner_id"],
+            ["partners.id"],
+            name=op.f("fk_webhook_endpoints_partner_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_webhook_endpoints")),
+    )
+    op.create_index(
+        op.f("ix_webhook_endpoints_partner_id_created_at_id"),
+        "webhook_endpoints",
+        ["partner_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "api_request_logs",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("partner_id", sa.Uuid(), nullable=False),
@@ -775,6 +806,55 @@ def upgrade() -> None:
         postgresql_where=sa.text("read_at IS NULL"),
     )
     op.create_table(
+        "webhook_messages",
+        sa.Column("endpoint_id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Text(), nullable=False),
+        sa.Column("event_type", sa.Text(), nullable=False),
+        sa.Column("payload", sa.Text(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending",
+                "success",
+                "failed",
+                "missed",
+                name="webhookmessagestate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("failure_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("first_sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["endpoint_id"],
+            ["webhook_endpoints.id"],
+            name=op.f("fk_webhook_messages_endpoint_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("endpoint_id", "event_id", name=op.f("pk_webhook_messages")),
+    )
+    op.create_index(
+        op.f("ix_webhook_messages_created_at"), "webhook_messages", ["created_at"], unique=False
+    )
+    op.create_index(
+        "ix_webhook_messages_due",
+        "webhook_messages",
+        ["endpoint_id", "next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_webhook_messages_undelivered",
+        "webhook_messages",
+        ["endpoint_id", "created_at"],
+        unique=False,
+        postgresql_where=sa.text("state != 'success'"),
+    )
+    op.create_table(
         "status_events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("delivery_id", sa.Uuid(), nullable=False),
@@ -810,16 +890,73 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_status_events_delivery_id"), "status_events", ["delivery_id"], unique=False
     )
+    op.create_table(
+        "webhook_attempts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("endpoint_id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Text(), nullable=False),
+        sa.Column("attempt", sa.Integer(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("success", "failed", name="webhookattemptstate", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "failure",
+            sa.Enum(
+                "http_status",
+                "timeout",
+                "dns",
+                "tls",
+                "connection",
+                "forbidden_destination",
+                name="webhookfailure",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("status_code", sa.Integer(), nullable=True),
+        sa.Column("response_excerpt", sa.Text(), nullable=True),
+        sa.Column("duration_ms", sa.Integer(), nullable=False),
+        sa.Column("next_retry_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["endpoint_id", "event_id"],
+            ["webhook_messages.endpoint_id", "webhook_messages.event_id"],
+            name=op.f("fk_webhook_attempts_endpoint_id_event_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_webhook_attempts")),
+    )
+    op.create_index(
+        op.f("ix_webhook_attempts_endpoint_id_at_id"),
+        "webhook_attempts",
+        ["endpoint_id", "at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_webhook_attempts_endpoint_id_state_at_id"),
+        "webhook_attempts",
+        ["endpoint_id", "state", "at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_webhook_attempts_event_id"), "webhook_attempts", ["event_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("webhook_attempts")
     op.drop_table("status_events")
+    op.drop_table("webhook_messages")
     op.drop_table("notifications")
     op.drop_table("login_sessions")
     op.drop_table("email_codes")
     op.drop_table("deliveries")
     op.drop_table("cash_settlements")
     op.drop_table("api_request_logs")
+    op.drop_table("webhook_endpoints")
     op.drop_table("subscriptions")
     op.drop_table("riders")
     op.drop_table("place_search_keys")

@@ -7,6 +7,7 @@ from sqlalchemy import update
 from dev.webhook_receiver import WebhookReceiver
 from dropline.billing.models import PlanId, Subscription
 from dropline.core.destinations import DestinationPolicy
+from dropline.webhooks.outbox import SEND_JOB
 from dropline.webhooks.outcomes import RETRY_DELAYS
 from dropline.webhooks.sender import get_sender
 from tests.support.webhooks import Webhook, create_fake_resolver
@@ -36,11 +37,14 @@ async def sender(runtime, receiver_server):
 
 
 @pytest.fixture
-def send_webhooks(sender, run_queued_jobs):
+def send_webhooks(sender, runtime, run_job):
     """Do what the wake-up jobs of the preceding requests cause."""
 
     async def send():
-        await run_queued_jobs()
+        while runtime.job_queue.requests:
+            request = runtime.job_queue.requests.pop()
+            if request.name == SEND_JOB:
+                await run_job(request.name, *request.arguments)
         await sender.wait_until_idle()
 
     return send

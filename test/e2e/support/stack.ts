@@ -9,6 +9,7 @@ import { DATABASE_URL, getLocalUrl, PORTS, PROJECT_ROOT } from '../../../dev/set
 const PROCESSES = [
   defineServerProcess('api', 'dev.api'),
   defineServerProcess('worker', 'dev.worker'),
+  defineServerProcess('receiver', 'dev.webhook_receiver'),
 ];
 const PREVIEW_PROCESS = { name: 'preview', command: 'tsx dev/preview/serve.ts --static' };
 
