@@ -1,3 +1,4 @@
+import { MoreScreen } from '../../screens/settings/MoreScreen';
 import type { NavigationArea } from '../area.types';
 
 export type SettingsParamList = {
@@ -6,5 +7,6 @@ export type SettingsParamList = {
 };
 
 export const settingsArea: NavigationArea<SettingsParamList> = {
+  tabScreen: MoreScreen,
   screens: {},
 };
