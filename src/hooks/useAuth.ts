@@ -10,10 +10,7 @@ import {
   signUp,
   verifyEmail,
 } from '../services/api/generated/endpoints';
-import type {
-  ChangePasswordRequest,
-  TokenPair,
-} from '../services/api/generated/endpoints.schemas';
+import type { ChangePasswordRequest, TokenPair } from '../services/api/generated/endpoints.schemas';
 import type { ErrorMessages } from '../utils/errorMessages';
 import { useSessionActions } from './useSession';
 
@@ -27,15 +24,15 @@ export const AUTH_MESSAGES: ErrorMessages = {
 function useCredentialMutation<Request, Result>(send: (request: Request) => Promise<Result>) {
   return useMutation({
     mutationFn: (request: Request) => send(request),
-    // The variables hold passwords and codes, so they leave the cache with the screen.
-    gcTime: 0,
     meta: { hasInlineError: true },
   });
 }
 
 function useSessionStartMutation<Request>(fetchTokens: (request: Request) => Promise<TokenPair>) {
   const { startSession } = useSessionActions();
-  return useCredentialMutation(async (request: Request) => startSession(await fetchTokens(request)));
+  return useCredentialMutation(async (request: Request) =>
+    startSession(await fetchTokens(request)),
+  );
 }
 
 export const useSignUpMutation = () => useCredentialMutation(signUp);

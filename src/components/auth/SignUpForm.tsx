@@ -12,7 +12,6 @@ import { useSubmit } from '../../hooks/useSubmit';
 import { useAppNavigation } from '../../navigation/hooks';
 import { BusinessType, type RegionList } from '../../services/api/generated/endpoints.schemas';
 import { BUSINESS_TYPE_LABELS } from '../../utils/accountLabels';
-import { createOptions } from '../../utils/deliveryLabels';
 import { getDeviceTimeZone } from '../../utils/timeZones';
 import { createRequiredTextSchema, emailSchema } from '../../utils/validation';
 import { EmailField, FormScreen, PasswordField, SelectField, TextField } from '../shared';
@@ -103,7 +102,7 @@ export function SignUpForm({ regions: { countries, currencies } }: SignUpFormPro
         name="businessType"
         label="Business type"
         icon={Tag}
-        options={createOptions(BUSINESS_TYPE_LABELS)}
+        options={Object.entries(BUSINESS_TYPE_LABELS).map(([value, label]) => ({ value, label }))}
       />
       <SelectField
         control={control}

@@ -18,6 +18,7 @@ export * from './fields/FormError';
 export * from './fields/PickerBox';
 export * from './fields/TextField';
 export * from './fields/typedFields';
+export * from './FormFallback';
 export * from './FormScreen';
 export * from './IconButton';
 export * from './ListRow';

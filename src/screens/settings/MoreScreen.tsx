@@ -33,12 +33,48 @@ interface MoreEntry {
 }
 
 const ENTRIES: readonly MoreEntry[] = [
-  { route: 'Locations', permission: 'fleet:read', title: 'Locations', subtitle: 'Where orders are picked up', icon: Store },
-  { route: 'Cash', permission: 'cash:manage', title: 'Cash', subtitle: 'What riders collected and handed in', icon: Banknote },
-  { route: 'Billing', permission: 'billing:manage', title: 'Billing', subtitle: 'Plan, usage and invoices', icon: CreditCard },
-  { route: 'AuditLog', permission: 'audit:read', title: 'Audit log', subtitle: 'Who did what, and when', icon: ScrollText },
-  { route: 'Team', permission: 'team:manage', title: 'Team', subtitle: 'Members, roles and invitations', icon: Users },
-  { route: 'Settings', permission: 'account:use', title: 'Settings', subtitle: 'Profile, preferences and sign-out', icon: Settings },
+  {
+    route: 'Locations',
+    permission: 'fleet:read',
+    title: 'Locations',
+    subtitle: 'Where orders are picked up',
+    icon: Store,
+  },
+  {
+    route: 'Cash',
+    permission: 'cash:manage',
+    title: 'Cash',
+    subtitle: 'What riders collected and handed in',
+    icon: Banknote,
+  },
+  {
+    route: 'Billing',
+    permission: 'billing:manage',
+    title: 'Billing',
+    subtitle: 'Plan, usage and invoices',
+    icon: CreditCard,
+  },
+  {
+    route: 'AuditLog',
+    permission: 'audit:read',
+    title: 'Audit log',
+    subtitle: 'Who did what, and when',
+    icon: ScrollText,
+  },
+  {
+    route: 'Team',
+    permission: 'team:manage',
+    title: 'Team',
+    subtitle: 'Members, roles and invitations',
+    icon: Users,
+  },
+  {
+    route: 'Settings',
+    permission: 'account:use',
+    title: 'Settings',
+    subtitle: 'Profile, preferences and sign-out',
+    icon: Settings,
+  },
 ];
 
 export function MoreScreen() {
