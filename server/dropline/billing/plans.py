@@ -1,6 +1,8 @@
 from dataclasses import dataclass
+from decimal import Decimal
 
 from dropline.billing.models import PlanId, Subscription, SubscriptionStatus
+from dropline.core.regions import REGIONS
 
 
 @dataclass(frozen=True)
@@ -10,6 +12,9 @@ class Plan:
     monthly_delivery_limit: int
     api_key_limit: int
     webhook_limit: int
+
+    def get_price(self, currency: str) -> Decimal:
+        return REGIONS.currencies[currency].plan_prices[self.id]
 
 
 PLANS = {
@@ -28,3 +33,8 @@ def get_effective_plan(subscription: Subscription) -> Plan:
     if subscription.status == SubscriptionStatus.PAST_DUE:
         return PLANS[PlanId.FREE]
     return PLANS[subscription.plan_id]
+
+
+def apply_plan_limit(subscription: Subscription) -> None:
+    """Store the delivery limit in force. Call it after each change of `plan_id` or `status`."""
+    subscription.monthly_delivery_limit = get_effective_plan(subscription).monthly_delivery_limit
