@@ -3,7 +3,7 @@
 import os
 from pathlib import Path
 
-from pydantic import SecretStr
+from pydantic import Field, SecretStr
 
 from dropline.core.auth_policy import AuthPolicy
 from dropline.core.destinations import DestinationPolicy
@@ -26,6 +26,15 @@ class DevSettings(Settings):
     smtp_port: int = 1025
     smtp_starttls: bool = False
     mail_from: str = "dropline@example.com"
+    billing_company_name: str = "Dropline Demo S.A."
+    billing_company_address: str = "Calle Ejemplo 100\nMontevideo, Uruguay"
+    billing_bank_details: dict[str, str] = Field(
+        default={
+            "Bank": "Demo Bank (not a real account)",
+            "Account holder": "Dropline Demo S.A.",
+            "Account number": "000-000000-001",
+        }
+    )
     tiles_path: Path | None = DATA_DIRECTORY / "montevideo.mbtiles"
 
 

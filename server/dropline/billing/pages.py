@@ -100,7 +100,11 @@ def _render_page(
 ) -> HTMLResponse:
     nonce = secrets.token_urlsafe()
     html = templates.get_template(f"billing/{template}.html").render(
-        settings=uow.settings, now=uow.now(), nonce=nonce, **context
+        settings=uow.settings,
+        contact_email=uow.settings.billing_email or uow.settings.mail_from,
+        now=uow.now(),
+        nonce=nonce,
+        **context,
     )
     headers = {
         "Cache-Control": "no-store",

@@ -33,6 +33,12 @@ class Settings(DatabaseSettings):
     smtp_tls: bool = False
     mail_from: str
 
+    # The operator, as invoices name it. The bank details are a JSON object of labels and values.
+    billing_company_name: str = "Dropline"
+    billing_company_address: str = ""
+    billing_bank_details: dict[str, str] = {}
+    billing_email: str | None = None
+
     tiles_path: Path | None = None
     tile_url_template: str | None = None
     tile_attribution: str = "© OpenStreetMap contributors"

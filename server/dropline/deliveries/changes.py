@@ -4,6 +4,7 @@ from collections.abc import Sequence
 
 from sqlalchemy import insert
 
+from dropline.analytics.rollup import update_rollup
 from dropline.audit.models import AuditCategory
 from dropline.audit.service import AuditEvent, record_audit_events
 from dropline.auth.caller import Caller
@@ -72,6 +73,7 @@ async def record_changes(
     await _insert_status_events(uow, caller, changes)
     await record_audit_events(uow, caller, *map(_to_audit_event, changes))
     await queue_delivery_events(uow, caller.partner.id, changes)
+    await update_rollup(uow, caller.partner.id, changes)
     if any(_can_start_dispatch(caller, change) for change in changes):
         uow.enqueue_job(DISPATCH_JOB)
 

@@ -91,6 +91,8 @@ class Delivery(Base):
     cash_settlement_id: Mapped[UUID | None]
     fee_quoted: Mapped[Decimal | None]
     fee_final: Mapped[Decimal | None]
+    # The invoice that bills `fee_final`.
+    invoice_id: Mapped[UUID | None] = mapped_column(ForeignKey("invoices.id", ondelete="SET NULL"))
 
     mode: Mapped[DeliveryMode]
     fulfilled_by: Mapped[FulfilledBy]
@@ -137,6 +139,9 @@ IS_DELIVERED = match_statuses([DeliveryStatus.DELIVERED])
 IS_FAILED_OR_CANCELLED = match_statuses([DeliveryStatus.FAILED, DeliveryStatus.CANCELLED])
 IS_ACTIVE_AND_LIVE = and_(IS_ACTIVE, ~Delivery.is_test)
 IS_UNASSIGNED = and_(IS_ACTIVE_AND_LIVE, Delivery.assignee_id.is_(None))
+HAS_UNINVOICED_FEE = and_(
+    Delivery.fee_final > literal_column("0"), Delivery.invoice_id.is_(None), ~Delivery.is_test
+)
 HAS_UNSETTLED_CASH = and_(
     IS_DELIVERED,
     ~Delivery.is_test,
@@ -168,6 +173,18 @@ Index(
     Delivery.cash_settlement_id,
     Delivery.id,
     postgresql_where=Delivery.cash_settlement_id.is_not(None),
+)
+Index(
+    "ix_deliveries_uninvoiced",
+    Delivery.partner_id,
+    postgresql_include=["fee_final"],
+    postgresql_where=HAS_UNINVOICED_FEE,
+)
+Index(
+    "ix_deliveries_invoice",
+    Delivery.invoice_id,
+    Delivery.completed_at,
+    postgresql_where=Delivery.invoice_id.is_not(None),
 )
 Index(
     "ix_deliveries_search",

@@ -16,7 +16,7 @@
     </header>
     <main>{% block content %}{% endblock %}</main>
     <footer>
-      Questions? Write to <a href="mailto:{{ settings.billing_contact }}">{{ settings.billing_contact }}</a>
+      Questions? Write to <a href="mailto:{{ contact_email }}">{{ contact_email }}</a>
     </footer>
   </body>
 </html>

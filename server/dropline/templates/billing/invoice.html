@@ -1,5 +1,5 @@
 {% extends "billing/base.html" %}
-{% from "billing/macros.html" import bank_details, status_chip %}
+{% from "billing/macros.html" import bank_details, status_chip with context %}
 
 {% block title %}Invoice {{ invoice.number }}{% endblock %}
 
@@ -14,7 +14,7 @@
 <section>
   <div class="spread">
     <h1>Invoice {{ invoice.number }}</h1>
-    {{ status_chip(invoice, now) }}
+    {{ status_chip(invoice) }}
   </div>
   <p class="amount">{{ format_amount(invoice.amount) }}</p>
   <p class="muted">
@@ -63,7 +63,7 @@
 <section class="unbroken">
   <h2>Pay by bank transfer</h2>
   <p class="muted">We mark the invoice paid when your transfer arrives.</p>
-  {{ bank_details(settings, invoice.number) }}
+  {{ bank_details(invoice.number) }}
 </section>
 {% endif %}
 

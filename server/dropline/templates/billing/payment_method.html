@@ -1,5 +1,5 @@
 {% extends "billing/base.html" %}
-{% from "billing/macros.html" import bank_details, status_chip %}
+{% from "billing/macros.html" import bank_details, status_chip with context %}
 
 {% block title %}Payment method{% endblock %}
 
@@ -10,7 +10,7 @@
     Each invoice is due {{ payment_term_days }} days after we issue it. We mark it paid when your
     transfer arrives.
   </p>
-  {{ bank_details(settings, open_invoices | map(attribute="number") | join(", ") or "Your invoice number") }}
+  {{ bank_details(open_invoices | map(attribute="number") | join(", ") or "Your invoice number") }}
 </section>
 
 <section>
@@ -22,7 +22,7 @@
       <tr>
         <td>
           <a href="{{ create_invoice_url(invoice.id) }}">{{ invoice.number }}</a>
-          {{ status_chip(invoice, now) }}
+          {{ status_chip(invoice) }}
           <div class="muted">Due {{ format_date(invoice.due_at) }}</div>
         </td>
         <td>{{ format_amount(invoice.amount) }}</td>
