@@ -6,11 +6,10 @@ from uuid import UUID
 
 import jwt
 
-from dropline.core.crypto import derive_key
+from dropline.auth.access_tokens import ALGORITHM, load_signing_key
 from dropline.core.runtime import UnitOfWork
 
 LINK_LIFETIME = timedelta(hours=1)
-ALGORITHM = "HS256"
 PAGES_PATH = "/billing/pages"
 
 
@@ -21,13 +20,13 @@ class HostedPage(StrEnum):
 
 def create_page_url(uow: UnitOfWork, page: HostedPage, subject_id: UUID) -> str:
     claims = {"sub": subject_id.hex, "exp": uow.now() + LINK_LIFETIME}
-    token = jwt.encode(claims, _derive_page_key(uow, page), ALGORITHM)
+    token = jwt.encode(claims, _load_page_key(uow, page), ALGORITHM)
     return f"{uow.settings.public_url}{PAGES_PATH}/{page}/{token}"
 
 
 def read_page_token(uow: UnitOfWork, page: HostedPage, token: str) -> UUID | None:
     """Return the subject id of `token`, or None if it is invalid or has expired."""
-    key = _derive_page_key(uow, page)
+    key = _load_page_key(uow, page)
     try:
         # PyJWT would compare `exp` with the system clock instead of the runtime's.
         claims = jwt.decode(token, key, [ALGORITHM], options={"verify_exp": False})
@@ -36,5 +35,5 @@ def read_page_token(uow: UnitOfWork, page: HostedPage, token: str) -> UUID | Non
     return UUID(claims["sub"]) if claims["exp"] > uow.now().timestamp() else None
 
 
-def _derive_page_key(uow: UnitOfWork, page: HostedPage) -> bytes:
-    return derive_key(uow.settings, f"billing-page:{page}")
+def _load_page_key(uow: UnitOfWork, page: HostedPage) -> jwt.Key:
+    return load_signing_key(uow.settings, f"billing-page:{page}")

@@ -28,7 +28,9 @@ async def build_subscription_response(
     count_keys = select(func.count()).where(
         ApiKey.partner_id == partner.id, ApiKey.status == ApiKeyStatus.ACTIVE
     )
-    count_webhooks = select(func.count()).where(WebhookEndpoint.partner_id == partner.id, WebhookEndpoint.deleted_at.is_(None))
+    count_webhooks = select(func.count()).where(
+        WebhookEndpoint.partner_id == partner.id, WebhookEndpoint.deleted_at.is_(None)
+    )
     counts = select(count_keys.scalar_subquery(), count_webhooks.scalar_subquery())
     key_count, webhook_count = (await uow.session.execute(counts)).one()
     fees = await sum_uninvoiced_fees(uow, partner.id)

@@ -91,8 +91,10 @@ class Delivery(Base):
     cash_settlement_id: Mapped[UUID | None]
     fee_quoted: Mapped[Decimal | None]
     fee_final: Mapped[Decimal | None]
-    # The invoice that bills `fee_final`.
-    invoice_id: Mapped[UUID | None] = mapped_column(ForeignKey("invoices.id", ondelete="SET NULL"))
+    # The invoice that bills `fee_final`. Deferred, since the fees are summed before its insert.
+    invoice_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("invoices.id", ondelete="SET NULL", deferrable=True, initially="DEFERRED")
+    )
 
     mode: Mapped[DeliveryMode]
     fulfilled_by: Mapped[FulfilledBy]

@@ -40,7 +40,9 @@ async def test_riders_are_named_and_couriers_are_one_group(runtime, business, re
 
     insights = await read_insights()
 
-    riders = [(item["name"], item["totalCount"], item["successRate"]) for item in insights["riders"]]
+    riders = [
+        (item["name"], item["totalCount"], item["successRate"]) for item in insights["riders"]
+    ]
     assert riders == [("Test Rider", 2, 0.5)]
     assert insights["platformCouriers"]["completedCount"] == 2
 
