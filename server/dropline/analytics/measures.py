@@ -1,7 +1,7 @@
 """What a delivery adds to each figure. The rollup and the direct queries share this definition."""
 
 from collections.abc import Mapping
-from dataclasses import astuple, dataclass, fields
+from dataclasses import dataclass, fields
 from decimal import Decimal
 from typing import Any
 
@@ -22,10 +22,12 @@ class Measures:
 
     @classmethod
     def from_row(cls, row: Mapping[Any, Any]) -> "Measures":
-        return cls(*(row[name] or 0 for name in MEASURE_NAMES))
+        return cls(**{name: row[name] for name in MEASURE_NAMES if row[name] is not None})
 
     def __add__(self, other: "Measures") -> "Measures":
-        return Measures(*map(sum, zip(astuple(self), astuple(other), strict=True)))
+        return Measures(
+            **{name: getattr(self, name) + getattr(other, name) for name in MEASURE_NAMES}
+        )
 
     @property
     def success_rate(self) -> float | None:

@@ -94,7 +94,7 @@ async def _count_by(
         .where(_match_rollup(partner, day_range))
         .group_by(key)
     )
-    return {value: total_count for value, total_count in rows}
+    return dict(rows.all())
 
 
 async def _read_daily_series(

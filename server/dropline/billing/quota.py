@@ -77,4 +77,4 @@ async def reserve_deliveries(uow: UnitOfWork, partner_id: UUID, count: int) -> i
         partner = await uow.session.get_one(Partner, partner_id)
         subscription = await lock_subscription(uow, partner_id)
         await notify_members(uow, partner, build_usage_alert(partner, subscription))
-    return used_count - previous_count
+    return int(used_count - previous_count)

@@ -183,6 +183,39 @@ def upgrade() -> None:
         op.f("ix_audit_entries_target_id"), "audit_entries", ["target_id"], unique=False
     )
     op.create_table(
+        "delivery_rollups",
+        sa.Column("partner_id", sa.Uuid(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column(
+            "mode",
+            sa.Enum(
+                "self", "platform", "hybrid", name="deliverymode", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "source",
+            sa.Enum("app", "api", name="deliverysource", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("total_count", sa.Integer(), nullable=False),
+        sa.Column("completed_count", sa.Integer(), nullable=False),
+        sa.Column("failed_count", sa.Integer(), nullable=False),
+        sa.Column("cancelled_count", sa.Integer(), nullable=False),
+        sa.Column("on_time_count", sa.Integer(), nullable=False),
+        sa.Column("delivery_seconds", sa.BigInteger(), nullable=False),
+        sa.Column("spend", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["partner_id"],
+            ["partners.id"],
+            name=op.f("fk_delivery_rollups_partner_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "partner_id", "day", "mode", "source", name=op.f("pk_delivery_rollups")
+        ),
+    )
+    op.create_table(
         "house_numbers",
         sa.Column("place_id", sa.BigInteger(), nullable=False),
         sa.Column("numeric_part", sa.Integer(), nullable=False),
@@ -226,6 +259,48 @@ def upgrade() -> None:
         op.f("ix_idempotency_records_expires_at"),
         "idempotency_records",
         ["expires_at"],
+        unique=False,
+    )
+    op.create_table(
+        "invoices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("partner_id", sa.Uuid(), nullable=False),
+        sa.Column("serial_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("renewed_period_start", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("partner_name", sa.Text(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("open", "paid", "void", name="invoicestatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("issued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("overdue_alerted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["partner_id"], ["partners.id"], name=op.f("fk_invoices_partner_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invoices")),
+        sa.UniqueConstraint(
+            "partner_id",
+            "renewed_period_start",
+            name=op.f("uq_invoices_partner_id_renewed_period_start"),
+        ),
+        sa.UniqueConstraint("serial_number", name=op.f("uq_invoices_serial_number")),
+    )
+    op.create_index(
+        "ix_invoices_open",
+        "invoices",
+        ["due_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_index(
+        op.f("ix_invoices_partner_id_serial_number"),
+        "invoices",
+        ["partner_id", "serial_number"],
         unique=False,
     )
     op.create_table(
@@ -387,6 +462,13 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column(
+            "next_plan_id",
+            sa.Enum(
+                "free", "growth", "scale", "enterprise", name="planid", native_enum=False, length=40
+            ),
+            nullable=True,
+        ),
+        sa.Column(
             "status",
             sa.Enum(
                 "trialing",
@@ -399,6 +481,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("anchor_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("period_start", sa.DateTime(timezone=True), nullable=False),
         sa.Column("period_end", sa.DateTime(timezone=True), nullable=False),
         sa.Column("used_deliveries", sa.Integer(), nullable=False),
@@ -410,6 +493,9 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("partner_id", name=op.f("pk_subscriptions")),
+    )
+    op.create_index(
+        op.f("ix_subscriptions_period_end"), "subscriptions", ["period_end"], unique=False
     )
     op.create_table(
         "webhook_endpoints",
@@ -549,6 +635,7 @@ def upgrade() -> None:
         sa.Column("cash_settlement_id", sa.Uuid(), nullable=True),
         sa.Column("fee_quoted", sa.Numeric(precision=16, scale=2), nullable=True),
         sa.Column("fee_final", sa.Numeric(precision=16, scale=2), nullable=True),
+        sa.Column("invoice_id", sa.Uuid(), nullable=True),
         sa.Column(
             "mode",
             sa.Enum(
@@ -614,6 +701,14 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.ForeignKeyConstraint(
+            ["invoice_id"],
+            ["invoices.id"],
+            name=op.f("fk_deliveries_invoice_id"),
+            ondelete="SET NULL",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
             ["location_id"],
             ["locations.id"],
             name=op.f("fk_deliveries_location_id"),
@@ -672,6 +767,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("status IN ('failed', 'cancelled')"),
     )
     op.create_index(
+        "ix_deliveries_invoice",
+        "deliveries",
+        ["invoice_id", "completed_at"],
+        unique=False,
+        postgresql_where=sa.text("invoice_id IS NOT NULL"),
+    )
+    op.create_index(
         "ix_deliveries_search",
         "deliveries",
         ["search_text"],
@@ -687,6 +789,14 @@ def upgrade() -> None:
         postgresql_where=sa.text(
             "status IN ('created', 'assigned', 'picked_up', 'in_transit') AND NOT is_test AND assignee_id IS NULL"
         ),
+    )
+    op.create_index(
+        "ix_deliveries_uninvoiced",
+        "deliveries",
+        ["partner_id"],
+        unique=False,
+        postgresql_include=["fee_final"],
+        postgresql_where=sa.text("fee_final > 0 AND invoice_id IS NULL AND NOT is_test"),
     )
     op.create_index(
         "ix_deliveries_unsettled_cash",
@@ -736,6 +846,35 @@ def upgrade() -> None:
     op.create_index(op.f("ix_email_codes_email"), "email_codes", ["email"], unique=False)
     op.create_index(op.f("ix_email_codes_member_id"), "email_codes", ["member_id"], unique=False)
     op.create_index(op.f("ix_email_codes_signup_id"), "email_codes", ["signup_id"], unique=False)
+    op.create_table(
+        "invoice_lines",
+        sa.Column("invoice_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "plan",
+                "plan_credit",
+                "delivery_fees",
+                name="invoicelinekind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("period_start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("period_end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("quantity", sa.Integer(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["invoice_id"],
+            ["invoices.id"],
+            name=op.f("fk_invoice_lines_invoice_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("invoice_id", "position", name=op.f("pk_invoice_lines")),
+    )
     op.create_table(
         "login_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -952,6 +1091,7 @@ def downgrade() -> None:
     op.drop_table("webhook_messages")
     op.drop_table("notifications")
     op.drop_table("login_sessions")
+    op.drop_table("invoice_lines")
     op.drop_table("email_codes")
     op.drop_table("deliveries")
     op.drop_table("cash_settlements")
@@ -965,8 +1105,10 @@ def downgrade() -> None:
     op.drop_table("outgoing_mails")
     op.drop_table("members")
     op.drop_table("locations")
+    op.drop_table("invoices")
     op.drop_table("idempotency_records")
     op.drop_table("house_numbers")
+    op.drop_table("delivery_rollups")
     op.drop_table("audit_entries")
     op.drop_table("api_keys")
     op.drop_table("throttle_counters")
