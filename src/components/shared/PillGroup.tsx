@@ -9,6 +9,8 @@ interface PillGroupProps<Value extends string> extends ChoiceProps<Value> {
   accessibilityLabel: string;
   /** Wraps onto several lines. By default the pills scroll sideways past the screen's padding. */
   wraps?: boolean;
+  /** Smaller, outlined pills for a second level of filtering. */
+  isCompact?: boolean;
 }
 
 export function PillGroup<Value extends string>({
@@ -17,7 +19,10 @@ export function PillGroup<Value extends string>({
   onChange,
   accessibilityLabel,
   wraps = false,
+  isCompact = false,
 }: PillGroupProps<Value>) {
+  const selectedStyle = isCompact ? styles.selectedCompactPill : styles.selectedPill;
+  const selectedColor = isCompact ? colors.link : colors.textInverse;
   const pills = (
     <View
       role="radiogroup"
@@ -34,10 +39,12 @@ export function PillGroup<Value extends string>({
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <View style={[styles.pill, isSelected && styles.selectedPill]}>
+            <View
+              style={[styles.pill, isCompact && styles.compactPill, isSelected && selectedStyle]}
+            >
               <AppText
-                variant="bodyStrong"
-                color={isSelected ? colors.textInverse : tones.neutral.foreground}
+                variant={isCompact ? 'captionStrong' : 'bodyStrong'}
+                color={isSelected ? selectedColor : tones.neutral.foreground}
               >
                 {option.label}
               </AppText>
@@ -76,5 +83,13 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: tones.neutral.background,
   },
+  compactPill: {
+    paddingVertical: 6,
+    paddingHorizontal: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selectedCompactPill: { borderColor: colors.brand, backgroundColor: tones.accent.background },
   selectedPill: { backgroundColor: colors.primary },
 });

@@ -1,4 +1,5 @@
 import { DeliveriesScreen } from '../../screens/deliveries/DeliveriesScreen';
+import { DeliveryDetailScreen } from '../../screens/deliveries/DeliveryDetailScreen';
 import type { NavigationArea } from '../area.types';
 
 export type DeliveriesParamList = {
@@ -7,5 +8,5 @@ export type DeliveriesParamList = {
 
 export const deliveriesArea: NavigationArea<DeliveriesParamList> = {
   tabScreen: DeliveriesScreen,
-  screens: {},
+  screens: { DeliveryDetail: DeliveryDetailScreen },
 };

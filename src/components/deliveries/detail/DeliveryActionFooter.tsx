@@ -1,0 +1,61 @@
+import { StyleSheet } from 'react-native';
+
+import type { DeliveryResponse } from '../../../services/api/generated/endpoints.schemas';
+import { ActionFooter, Button, Row } from '../../shared';
+import {
+  ACTION_APPEARANCES,
+  getActionLabel,
+  getNextAction,
+  type OfferedAction,
+} from '../deliveryAppearance';
+
+/** The first of these that the delivery allows sits beside its next action. */
+const SECONDARY_ACTIONS: OfferedAction[] = ['fail', 'hand_off', 'take_back', 'pick_up'];
+
+interface DeliveryActionFooterProps {
+  delivery: DeliveryResponse;
+  isSaving: boolean;
+  onAction: (action: OfferedAction) => void;
+}
+
+export function DeliveryActionFooter({ delivery, isSaving, onAction }: DeliveryActionFooterProps) {
+  const nextAction = getNextAction(delivery);
+  const secondaryAction = SECONDARY_ACTIONS.find(action =>
+    delivery.allowedActions.includes(action),
+  );
+  if (!nextAction && !secondaryAction) {
+    return null;
+  }
+
+  return (
+    <ActionFooter>
+      <Row wraps>
+        {secondaryAction && (
+          <Button
+            label={getActionLabel(secondaryAction, delivery)}
+            variant="secondary"
+            isDisabled={isSaving}
+            requiresNetwork
+            onPress={() => onAction(secondaryAction)}
+            style={styles.secondaryButton}
+          />
+        )}
+        {nextAction && (
+          <Button
+            label={getActionLabel(nextAction, delivery)}
+            icon={ACTION_APPEARANCES[nextAction].icon}
+            isLoading={isSaving}
+            requiresNetwork
+            onPress={() => onAction(nextAction)}
+            style={styles.primaryButton}
+          />
+        )}
+      </Row>
+    </ActionFooter>
+  );
+}
+
+const styles = StyleSheet.create({
+  secondaryButton: { flexGrow: 1 },
+  primaryButton: { flexGrow: 4 },
+});

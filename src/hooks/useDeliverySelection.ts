@@ -1,0 +1,42 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { BackHandler } from 'react-native';
+
+import type { DeliveryResponse } from '../services/api/generated/endpoints.schemas';
+import { useTabBarStore } from '../store/tabBar.store';
+
+/** The selected ones among `deliveries`. A delivery that leaves the list leaves the selection. */
+export function useDeliverySelection(deliveries: DeliveryResponse[]) {
+  const [selectedIds, setSelectedIds] = useState<readonly string[]>([]);
+  const selectedDeliveries = deliveries.filter(delivery => selectedIds.includes(delivery.id));
+  const isSelecting = selectedDeliveries.length > 0;
+
+  const clearSelection = useCallback(() => setSelectedIds([]), []);
+  const toggleSelection = useCallback(
+    (deliveryId: string) =>
+      setSelectedIds(ids =>
+        ids.includes(deliveryId) ? ids.filter(id => id !== deliveryId) : [...ids, deliveryId],
+      ),
+    [],
+  );
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isSelecting) {
+        return;
+      }
+      useTabBarStore.setState({ isHidden: true });
+      const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        clearSelection();
+        return true;
+      });
+      return () => {
+        backSubscription.remove();
+        useTabBarStore.setState({ isHidden: false });
+        clearSelection();
+      };
+    }, [isSelecting, clearSelection]),
+  );
+
+  return { selectedIds, selectedDeliveries, isSelecting, toggleSelection, clearSelection };
+}
