@@ -72,12 +72,13 @@ class CsvImport(Base):
     member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id", ondelete="CASCADE"))
     file_name: Mapped[str]
     order_count: Mapped[int]
+    duplicate_count: Mapped[int]
     skipped_count: Mapped[int]
     created_at: Mapped[datetime]
 
 
 class OrderImport(Base):
-    """One order of a store or a file. Its row lock guards the creation of its one delivery."""
+    """One order of a store or a file, written only under `locks.lock_order_imports`."""
 
     __tablename__ = "order_imports"
 
@@ -114,12 +115,25 @@ class OrderImport(Base):
     )
     created_at: Mapped[datetime]
 
+    @property
+    def platform(self) -> StorePlatform | None:
+        return self.connection.platform if self.connection else None
+
+    @property
+    def source_name(self) -> str:
+        if self.connection:
+            return self.connection.name
+        return self.csv_import.file_name if self.csv_import else ""
+
 
 # A SQL literal, since a bound parameter keeps a prepared plan off the partial index.
 IS_PENDING = OrderImport.state == literal_column(f"'{OrderState.PENDING}'")
 
 Index("uq_order_imports_store", OrderImport.connection_id, OrderImport.external_id, unique=True)
+Index("ix_order_imports_connection", OrderImport.connection_id, OrderImport.id)
 Index("ix_order_imports_fingerprint", OrderImport.partner_id, OrderImport.fingerprint)
 Index("ix_order_imports_partner", OrderImport.partner_id, OrderImport.id)
 Index("ix_order_imports_state", OrderImport.partner_id, OrderImport.state, OrderImport.id)
-Index("ix_order_imports_pending", OrderImport.partner_id, OrderImport.id, postgresql_where=IS_PENDING)
+Index(
+    "ix_order_imports_pending", OrderImport.partner_id, OrderImport.id, postgresql_where=IS_PENDING
+)

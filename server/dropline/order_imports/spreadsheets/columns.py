@@ -32,13 +32,25 @@ class CsvField(StrEnum):
 ColumnMapping = dict[CsvField, int]
 
 REQUIRED_FIELDS = (CsvField.CUSTOMER_NAME, CsvField.CUSTOMER_PHONE, CsvField.DROP_ADDRESS)
+TEMPLATE_HEADER = (
+    "Order number (optional)",
+    "Customer name",
+    "Phone",
+    "Address",
+    "Apartment (optional)",
+    "City (optional)",
+    "Items (optional)",
+    "Size (S, M or L)",
+    "Cash to collect (optional)",
+    "Scheduled for (like 2027-03-25 14:30)",
+)
 
 # Besides the field's own name, in order of preference. They cover the template, the analytics
 # export, Onfleet, and the plain words of English, Spanish, Portuguese, French and German.
 COLUMN_NAMES = {
     CsvField.REFERENCE: "order number, order no, order id, order, ref, referencia, pedido",
     CsvField.CUSTOMER_NAME: (
-        "recipient name, customer, recipient, full name, name, first name, client, cliente,"
+        "customer, recipient name, recipient, full name, name, first name, client, cliente,"
         " nombre, nome, nom, kunde"
     ),
     CsvField.CUSTOMER_LAST_NAME: "last name, surname, apellido, sobrenome, nachname",
