@@ -8,11 +8,12 @@ from dropline.billing.errors import DeliveryLimitError
 from dropline.core.errors import ApiError, FieldError, InvalidInputError
 from dropline.core.geometry import Point, compute_distance_km
 from dropline.core.runtime import UnitOfWork
-from dropline.deliveries.estimates import MAX_DISTANCE_KM
-from dropline.deliveries.schemas import MAX_ITEMS_NOTE_LENGTH, DeliveryCreate
+from dropline.deliveries.estimates import MAX_DISTANCE_KM, check_schedule
+from dropline.deliveries.requests import MAX_ITEMS_NOTE_LENGTH, DeliveryCreate
 from dropline.geo.errors import AddressNotFoundError
 from dropline.geo.pins import find_pin
 from dropline.geo.resolution import resolve_address
+from dropline.geo.towns import get_town_index
 from dropline.locations.models import Location
 from dropline.order_imports.drafts import OrderDraft, OrderIssue, ReviewReason
 from dropline.partners.models import DeliveryMode, Partner
@@ -22,7 +23,6 @@ FIELD_LABELS = {
     "dropAddress": "address",
     "customerName": "customer's name",
     "codAmount": "cash amount",
-    "scheduledAt": "scheduled time",
 }
 
 
@@ -63,6 +63,12 @@ class OrderChecker:
             issues.append(_create_issue(ReviewReason.CURRENCY_MISMATCH, "codAmount", message))
 
         try:
+            check_schedule(draft.scheduled_at, self._uow.now())
+        except ApiError:
+            message = "The scheduled time has passed, or is over a year away."
+            issues.append(_create_issue(ReviewReason.INVALID_VALUE, "scheduledAt", message))
+
+        try:
             request = _build_request(draft, drop_off, location, mode)
         except ValidationError as error:
             field_errors = InvalidInputError.from_pydantic(error.errors()).errors
@@ -76,7 +82,9 @@ class OrderChecker:
             if compute_distance_km(pickup, point) <= MAX_DISTANCE_KM:
                 return point
             # A store's geocoder repeats its mistake, which the dispatcher has corrected once.
-            return await find_pin(self._uow, self._partner.id, draft.search_address) or point
+            country = (await get_town_index(self._partner.country)).country
+            pin = await find_pin(self._uow, self._partner.id, draft.search_address, pickup, country)
+            return pin or point
 
         key = (draft.search_address, pickup)
         if draft.search_address and key not in self._points:

@@ -12,7 +12,7 @@ from dropline.core.errors import ApiError
 from dropline.core.runtime import Runtime, UnitOfWork
 from dropline.deliveries.creation import create_deliveries
 from dropline.deliveries.models import Delivery
-from dropline.deliveries.schemas import DeliveryCreate
+from dropline.deliveries.requests import DeliveryCreate
 from dropline.locations.models import Location
 from dropline.members.models import Member
 from dropline.order_imports.checks import OrderChecker, describe_creation_error, merge_issues

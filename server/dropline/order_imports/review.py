@@ -11,7 +11,7 @@ from dropline.core.errors import NotFoundError
 from dropline.core.runtime import UnitOfWork
 from dropline.deliveries.creation import create_delivery
 from dropline.deliveries.models import Delivery
-from dropline.deliveries.schemas import DeliveryCreate
+from dropline.deliveries.requests import DeliveryCreate
 from dropline.geo.pins import remember_pin
 from dropline.order_imports.conversion import (
     CONVERT_JOB_NAME,
@@ -55,7 +55,7 @@ async def summarize_orders(uow: UnitOfWork, caller: Caller) -> OrderImportSummar
         )
         .group_by(OrderImport.state)
     )
-    counts = {state: count for state, count in await uow.session.execute(statement)}
+    counts = dict((await uow.session.execute(statement)).all())
     return OrderImportSummary(
         needs_review_count=counts.get(OrderState.NEEDS_REVIEW, 0),
         pending_count=counts.get(OrderState.PENDING, 0),

@@ -7,7 +7,8 @@ from dropline.auth.dependencies import ImportManager
 from dropline.core.dependencies import Uow
 from dropline.core.pagination import fetch_page
 from dropline.deliveries.presentation import to_delivery_response
-from dropline.deliveries.schemas import DeliveryCreate, DeliveryResponse
+from dropline.deliveries.requests import DeliveryCreate
+from dropline.deliveries.schemas import DeliveryResponse
 from dropline.order_imports import review
 from dropline.order_imports.models import OrderImport
 from dropline.order_imports.schemas import (
@@ -61,7 +62,7 @@ async def resolve_order_import(
 ) -> DeliveryResponse:
     """Create the delivery of a waiting order. A repeat returns the same delivery."""
     delivery = await review.resolve_order(uow, caller, order_id, body)
-    return await to_delivery_response(uow, caller, delivery)
+    return to_delivery_response(uow, caller, delivery)
 
 
 @orders_router.post("/{order_id}/dismiss")

@@ -50,11 +50,10 @@ async def import_upload(uow: UnitOfWork, caller: Caller, upload: CsvUpload) -> C
         if order.fingerprint not in known_orders.duplicate_fingerprints
     ]
     new_orders = [order for order in unknown_orders if not order.parsed.skip_reason]
-    assert caller.member, "only members have the permission to import"
     csv_import = CsvImport(
         id=generate_id(),
         partner_id=caller.partner.id,
-        member_id=caller.member.id,
+        member_id=caller.require_member().id,
         file_name=clean_text(upload.file.filename or "")[:MAX_FILE_NAME_LENGTH] or "orders.csv",
         order_count=len(order_file.orders),
         duplicate_count=len(order_file.orders) - len(unknown_orders),
@@ -90,7 +89,7 @@ async def get_progress(uow: UnitOfWork, caller: Caller, import_id: UUID) -> CsvI
         .filter_by(csv_import_id=import_id)
         .group_by(OrderImport.state)
     )
-    counts = {state: count for state, count in await uow.session.execute(statement)}
+    counts = dict((await uow.session.execute(statement)).all())
     pending_count = counts.pop(OrderState.PENDING, 0)
     imported_count = counts.pop(OrderState.IMPORTED, 0)
     needs_review_count = counts.pop(OrderState.NEEDS_REVIEW, 0)

@@ -38,8 +38,12 @@ SHORTENED_CAUSE = (
     "was shortened by the spreadsheet, which lost digits. Format the column as text and enter"
     " it again"
 )
+CURRENCY_SIGN = r"[A-Z]{0,3}[$€£¥₹₦₵][A-Z]?|[A-Z]{3}|Rs\.?|R|"
 # Digits and separators, with an optional currency before or after them.
-AMOUNT = re.compile(r"([^\d\s.,(+−-]*)\s*\+?(\d[\d.,'’ ]*?)(?:[.,]-)?\s*([^\d\s.,)-]*)")
+AMOUNT = re.compile(
+    rf"({CURRENCY_SIGN}) ?\+?(\d[\d.,'’ ]*?)(?:[.,]-)? ?({CURRENCY_SIGN})", re.IGNORECASE
+)
+COLLOQUIAL_SIGNS = {"UYU": ("$U",), "INR": ("Rs", "Rs."), "USD": ("US$",)}
 NUMBER_FORMATS = {
     DecimalMark.POINT: re.compile(r"(\d+|[1-9]\d{0,2}(?:[,'’ ]\d{2,3})*[,'’ ]\d{3})(?:\.(\d+))?"),
     DecimalMark.COMMA: re.compile(r"(\d+|[1-9]\d{0,2}(?:[.'’ ]\d{3})+)(?:,(\d+))?"),
@@ -101,6 +105,7 @@ def identify_currency(sign: str, *, partner_currency: str, country: str) -> str:
     """Return the partner's currency if `sign` is written for it in `country`, or else `sign`."""
     own_signs = {
         partner_currency,
+        *COLLOQUIAL_SIGNS.get(partner_currency, ()),
         get_currency_symbol(partner_currency, "en"),
         get_currency_symbol(partner_currency, Locale.parse(f"und_{country}")),
     }

@@ -1,4 +1,4 @@
-"""Applies a store's latest word on an order, in whatever sequence its webhooks arrive."""
+"""Applies a store's updates to an order, in whatever sequence its webhooks arrive."""
 
 from sqlalchemy import and_, or_, select
 
@@ -6,7 +6,7 @@ from dropline.core.database import generate_id
 from dropline.core.runtime import UnitOfWork
 from dropline.deliveries.models import BEFORE_PICKUP_STATUSES, Delivery, DeliveryStatus
 from dropline.deliveries.queries import lock_delivery
-from dropline.deliveries.schemas import StatusChange
+from dropline.deliveries.requests import StatusChange
 from dropline.deliveries.transitions import change_status
 from dropline.notifications.models import AlertKind
 from dropline.notifications.service import Alert, notify_members
@@ -52,8 +52,7 @@ async def apply_store_order(
         return
 
     previous_state = order.state
-    was_reopened = REOPENED_ISSUE in map(OrderIssue.model_validate, order.source_issues)
-    if previous_state is OrderState.CANCELLED or was_reopened:
+    if previous_state is OrderState.CANCELLED or _was_reopened(order):
         update.parsed.issues.append(REOPENED_ISSUE)
     _copy_update(order, connection, update)
     if update.parsed.skip_reason:
@@ -113,6 +112,10 @@ def _accepts_update(order: OrderImport, update: StoreOrder) -> bool:
     return not _is_older(update, order)
 
 
+def _was_reopened(order: OrderImport) -> bool:
+    return any(issue["reason"] == ReviewReason.REOPENED for issue in order.source_issues)
+
+
 def _is_newer(update: StoreOrder, order: OrderImport) -> bool:
     known_at = order.store_updated_at
     return bool(update.updated_at and known_at and update.updated_at > known_at)
@@ -141,7 +144,7 @@ async def _cancel_order(
     order: OrderImport,
     update: StoreOrder,
 ) -> None:
-    if order.state is OrderState.CANCELLED and not _is_newer(update, order):
+    if _was_reopened(order) and _is_older(update, order):
         return
     previous_state, order.state = order.state, OrderState.CANCELLED
     order.store_updated_at = max(
