@@ -49,6 +49,9 @@ async def create_delivery(uow: UnitOfWork, caller: Caller, request: DeliveryCrea
     [result] = await create_deliveries(uow, caller, [request])
     if isinstance(result, ApiError):
         raise result
+    # Only the form's coordinates are a pin that a person has set, unlike those of an import.
+    if caller.member and request.drop_lat is not None:
+        await remember_pin(uow, caller.partner.id, result.drop_address, result.drop_off)
     return result
 
 
@@ -174,9 +177,6 @@ async def _insert_drafts(
 
     for draft in drafts:
         await set_assignee(uow, caller, draft.delivery, draft.rider)
-        if caller.member and draft.request.drop_lat is not None:
-            delivery = draft.delivery
-            await remember_pin(uow, caller.partner.id, delivery.drop_address, delivery.drop_off)
     return errors
 
 

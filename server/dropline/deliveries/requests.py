@@ -23,10 +23,11 @@ from dropline.partners.models import DeliveryMode
 
 MAX_BATCH_SIZE = 1000
 MAX_BULK_ACTION_SIZE = 200
+MAX_ITEMS_NOTE_LENGTH = 1000
 
 Reference = Annotated[str, limit_text(64), Field(examples=["POS-1048"])]
 CustomerName = Annotated[str, limit_text(120), Field(examples=["Example Customer"])]
-ItemsNote = Annotated[str, limit_text(1000, min_length=0)]
+ItemsNote = Annotated[str, limit_text(MAX_ITEMS_NOTE_LENGTH, min_length=0)]
 Note = Annotated[str, limit_text(500, min_length=0)]
 
 

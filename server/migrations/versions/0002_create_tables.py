@@ -598,6 +598,28 @@ def upgrade() -> None:
         op.f("ix_cash_settlements_rider_id"), "cash_settlements", ["rider_id"], unique=False
     )
     op.create_table(
+        "csv_imports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("partner_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("order_count", sa.Integer(), nullable=False),
+        sa.Column("duplicate_count", sa.Integer(), nullable=False),
+        sa.Column("skipped_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_csv_imports_member_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["partner_id"],
+            ["partners.id"],
+            name=op.f("fk_csv_imports_partner_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_csv_imports")),
+    )
+    op.create_index(op.f("ix_csv_imports_partner_id"), "csv_imports", ["partner_id"], unique=False)
+    op.create_table(
         "deliveries",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("partner_id", sa.Uuid(), nullable=False),
@@ -945,6 +967,47 @@ def upgrade() -> None:
         postgresql_where=sa.text("read_at IS NULL"),
     )
     op.create_table(
+        "store_connections",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("partner_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("shopify", "woocommerce", name="storeplatform", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("location_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "mode",
+            sa.Enum(
+                "self", "platform", "hybrid", name="deliverymode", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("encrypted_secret", sa.Text(), nullable=True),
+        sa.Column("store_host", sa.Text(), nullable=True),
+        sa.Column("last_order_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("rejected_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["location_id"],
+            ["locations.id"],
+            name=op.f("fk_store_connections_location_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["partner_id"],
+            ["partners.id"],
+            name=op.f("fk_store_connections_partner_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_store_connections")),
+    )
+    op.create_index(
+        op.f("ix_store_connections_partner_id"), "store_connections", ["partner_id"], unique=False
+    )
+    op.create_table(
         "webhook_messages",
         sa.Column("endpoint_id", sa.Uuid(), nullable=False),
         sa.Column("event_id", sa.Text(), nullable=False),
@@ -994,6 +1057,120 @@ def upgrade() -> None:
         postgresql_where=sa.text("state != 'success'"),
     )
     op.create_table(
+        "order_imports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("partner_id", sa.Uuid(), nullable=False),
+        sa.Column("fingerprint", sa.Text(), nullable=False),
+        sa.Column("connection_id", sa.Uuid(), nullable=True),
+        sa.Column("external_id", sa.Text(), nullable=True),
+        sa.Column("store_updated_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("csv_import_id", sa.Uuid(), nullable=True),
+        sa.Column("row_number", sa.Integer(), nullable=True),
+        sa.Column("location_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "mode",
+            sa.Enum(
+                "self", "platform", "hybrid", name="deliverymode", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_test", sa.Boolean(), nullable=False),
+        sa.Column(
+            "draft", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("source_issues", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("issues", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending",
+                "needs_review",
+                "imported",
+                "skipped",
+                "cancelled",
+                "dismissed",
+                name="orderstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "skip_reason",
+            sa.Enum(
+                "no_shipping",
+                "local_pickup",
+                "unpaid",
+                "finished",
+                "cancelled",
+                "not_an_order",
+                name="skipreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("delivery_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["connection_id"],
+            ["store_connections.id"],
+            name=op.f("fk_order_imports_connection_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["csv_import_id"],
+            ["csv_imports.id"],
+            name=op.f("fk_order_imports_csv_import_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["delivery_id"],
+            ["deliveries.id"],
+            name=op.f("fk_order_imports_delivery_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["location_id"],
+            ["locations.id"],
+            name=op.f("fk_order_imports_location_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["partner_id"],
+            ["partners.id"],
+            name=op.f("fk_order_imports_partner_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_order_imports")),
+    )
+    op.create_index(
+        "ix_order_imports_connection", "order_imports", ["connection_id", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_order_imports_csv_import_id"), "order_imports", ["csv_import_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_order_imports_delivery_id"), "order_imports", ["delivery_id"], unique=False
+    )
+    op.create_index(
+        "ix_order_imports_fingerprint", "order_imports", ["partner_id", "fingerprint"], unique=False
+    )
+    op.create_index("ix_order_imports_partner", "order_imports", ["partner_id", "id"], unique=False)
+    op.create_index(
+        "ix_order_imports_pending",
+        "order_imports",
+        ["partner_id", "id"],
+        unique=False,
+        postgresql_where=sa.text("state = 'pending'"),
+    )
+    op.create_index(
+        "ix_order_imports_state", "order_imports", ["partner_id", "state", "id"], unique=False
+    )
+    op.create_index(
+        "uq_order_imports_store", "order_imports", ["connection_id", "external_id"], unique=True
+    )
+    op.create_table(
         "status_events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("delivery_id", sa.Uuid(), nullable=False),
@@ -1028,6 +1205,35 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_status_events_delivery_id"), "status_events", ["delivery_id"], unique=False
+    )
+    op.create_table(
+        "store_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("connection_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.LargeBinary(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["connection_id"],
+            ["store_connections.id"],
+            name=op.f("fk_store_events_connection_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_store_events")),
+    )
+    op.create_index(
+        op.f("ix_store_events_connection_id"), "store_events", ["connection_id"], unique=False
+    )
+    op.create_index(
+        "ix_store_events_due",
+        "store_events",
+        ["due_at"],
+        unique=False,
+        postgresql_where=sa.text("due_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_store_events_received_at"), "store_events", ["received_at"], unique=False
     )
     op.create_table(
         "webhook_attempts",
@@ -1087,13 +1293,17 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("webhook_attempts")
+    op.drop_table("store_events")
     op.drop_table("status_events")
+    op.drop_table("order_imports")
     op.drop_table("webhook_messages")
+    op.drop_table("store_connections")
     op.drop_table("notifications")
     op.drop_table("login_sessions")
     op.drop_table("invoice_lines")
     op.drop_table("email_codes")
     op.drop_table("deliveries")
+    op.drop_table("csv_imports")
     op.drop_table("cash_settlements")
     op.drop_table("api_request_logs")
     op.drop_table("webhook_endpoints")
