@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ForeignKey
@@ -17,3 +18,14 @@ class JobDecline(Base):
     courier_id: Mapped[UUID] = mapped_column(
         ForeignKey("riders.id", ondelete="CASCADE"), primary_key=True
     )
+
+
+class NoCourierAlert(Base):
+    """Records that the dispatchers know of a job that has waited since `dispatch_at`."""
+
+    __tablename__ = "no_courier_alerts"
+
+    delivery_id: Mapped[UUID] = mapped_column(
+        ForeignKey("deliveries.id", ondelete="CASCADE"), primary_key=True
+    )
+    dispatch_at: Mapped[datetime] = mapped_column(primary_key=True)

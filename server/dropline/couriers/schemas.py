@@ -14,8 +14,12 @@ from dropline.core.schemas import (
     limit_text,
 )
 from dropline.deliveries.models import ParcelSize
+from dropline.locations.schemas import Address
+from dropline.riders.models import DEFAULT_CAPACITY
+from dropline.riders.schemas import RiderName
+from dropline.core.schemas import Phone
 
-MAX_CAPACITY = 20
+Capacity = Annotated[int, Field(ge=1, le=20)]
 
 
 class QuoteRequest(RequestSchema):
@@ -24,7 +28,7 @@ class QuoteRequest(RequestSchema):
     location_id: UUID
     drop_lat: Latitude | None = None
     drop_lng: Longitude | None = None
-    drop_address: Annotated[str, limit_text(300)] | None = None
+    drop_address: Address | None = None
     size: ParcelSize = ParcelSize.S
     scheduled_at: Timestamp | None = None
 
@@ -37,3 +41,16 @@ class Quote(Schema):
     has_courier_nearby: bool = Field(
         description="Whether a courier is on shift near the pickup now. If not, the job waits."
     )
+
+
+class CourierCreate(RequestSchema):
+    name: RiderName
+    phone: Phone
+    capacity: Capacity = DEFAULT_CAPACITY
+
+
+class CourierUpdate(RequestSchema):
+    name: RiderName | None = None
+    phone: Phone | None = None
+    capacity: Capacity | None = None
+    active: bool | None = None

@@ -1,3 +1,29 @@
-from dropline.core.runtime import Job
+from datetime import timedelta
 
-JOBS: list[Job] = []
+from dropline.core.runtime import Job, Runtime
+from dropline.couriers.automation import AUTO_ASSIGN_RULE, AUTO_HANDOFF_RULE
+from dropline.couriers.dispatch import (
+    COURIER_ASSIGNMENT_RULE,
+    NO_COURIER_ALERT_RULE,
+    RELEASE_RULE,
+)
+from dropline.couriers.rules import run_rule
+from dropline.deliveries.changes import DISPATCH_JOB
+
+# In this order, an own rider comes before a handoff, and a job that a rule has just released or
+# handed off finds its courier in the same run.
+RULES = (
+    RELEASE_RULE,
+    AUTO_ASSIGN_RULE,
+    AUTO_HANDOFF_RULE,
+    COURIER_ASSIGNMENT_RULE,
+    NO_COURIER_ALERT_RULE,
+)
+
+
+async def dispatch_deliveries(runtime: Runtime) -> None:
+    for rule in RULES:
+        await run_rule(runtime, rule)
+
+
+JOBS = [Job(DISPATCH_JOB, dispatch_deliveries, timedelta(seconds=10))]
