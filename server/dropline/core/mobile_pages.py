@@ -31,7 +31,8 @@ def render_mobile_page(
     """`image_source` is a CSP source that may serve images, besides this server."""
     content_security_policy = (
         "default-src 'none'; script-src 'self'; style-src 'self'; connect-src 'self'; "
-        f"base-uri 'none'; form-action 'none'; frame-ancestors 'none'; img-src 'self' {image_source}"
+        "base-uri 'none'; form-action 'none'; frame-ancestors 'none'; "
+        f"img-src 'self' {image_source}"
     )
     return HTMLResponse(
         templates.get_template(template_name).render(context, icon=render_icon),

@@ -31,9 +31,10 @@ async def rank_nearby_couriers(uow: UnitOfWork, pickup: Point) -> list[RankedRid
 async def assign_best_candidate(uow: UnitOfWork, caller: Caller, delivery: Delivery) -> None:
     """Give a locked delivery to the best member of its fleet who has capacity."""
     candidates = await _list_candidates(uow, delivery)
+    candidate_ids = [rider.id for rider in candidates[:LOCKED_CANDIDATE_COUNT]]
     locked_riders = await uow.session.scalars(
         select(Rider)
-        .where(Rider.id.in_([rider.id for rider in candidates[:LOCKED_CANDIDATE_COUNT]]), IS_ON_SHIFT)
+        .where(Rider.id.in_(candidate_ids), IS_ON_SHIFT)
         .order_by(Rider.id)
         .with_for_update(key_share=True)
         .execution_options(populate_existing=True)
@@ -48,7 +49,9 @@ async def _list_candidates(uow: UnitOfWork, delivery: Delivery) -> list[Rider]:
     if delivery.fulfilled_by == FulfilledBy.PLATFORM:
         ranking = await rank_nearby_couriers(uow, delivery.pickup)
     else:
-        ranking = await _rank_on_shift(uow, Rider.partner_id == delivery.partner_id, delivery.pickup)
+        ranking = await _rank_on_shift(
+            uow, Rider.partner_id == delivery.partner_id, delivery.pickup
+        )
     available_riders = [ranked.rider for ranked in ranking if ranked.is_available]
     if not available_riders:
         raise NobodyAvailableError

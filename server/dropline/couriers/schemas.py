@@ -8,16 +8,15 @@ from dropline.core.schemas import (
     Latitude,
     Longitude,
     Money,
+    Phone,
     RequestSchema,
     Schema,
     Timestamp,
-    limit_text,
 )
 from dropline.deliveries.models import ParcelSize
 from dropline.locations.schemas import Address
 from dropline.riders.models import DEFAULT_CAPACITY
 from dropline.riders.schemas import RiderName
-from dropline.core.schemas import Phone
 
 Capacity = Annotated[int, Field(ge=1, le=20)]
 

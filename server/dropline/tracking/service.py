@@ -43,6 +43,8 @@ async def find_tracked_delivery(uow: UnitOfWork, token: str) -> TrackedDelivery 
     if row is None:
         return None
     events = await uow.session.scalars(
-        select(StatusEvent).where(StatusEvent.delivery_id == row.Delivery.id).order_by(StatusEvent.at)
+        select(StatusEvent)
+        .where(StatusEvent.delivery_id == row.Delivery.id)
+        .order_by(StatusEvent.at)
     )
     return TrackedDelivery(row.Delivery, row.Partner, {event.status: event.at for event in events})

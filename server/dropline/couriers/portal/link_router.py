@@ -1,21 +1,15 @@
 from uuid import UUID
 
 from fastapi import APIRouter
-from sqlalchemy import select
 
 from dropline.audit.models import AuditCategory
 from dropline.audit.service import AuditEvent, record_audit_events
-from dropline.auth.caller import Caller
 from dropline.auth.dependencies import FleetWriter
 from dropline.core.dependencies import Uow
-from dropline.core.errors import NotFoundError
-from dropline.core.runtime import UnitOfWork
 from dropline.couriers.portal.links import PortalLink, clear_portal_link, issue_portal_link
 from dropline.riders.service import get_rider
 
 router = APIRouter(prefix="/riders/{rider_id}/portal-link", tags=["Riders"])
-
-
 
 
 @router.post("", status_code=201)

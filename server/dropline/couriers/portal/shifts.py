@@ -4,20 +4,18 @@ from sqlalchemy import select
 
 from dropline.audit.models import AuditCategory
 from dropline.audit.service import AuditEvent, record_audit_events
+from dropline.core.runtime import UnitOfWork
 from dropline.couriers.dispatch import can_decline
+from dropline.couriers.portal.schemas import PortalPlace, PortalShift, PortalStop
 from dropline.couriers.portal.stops import create_rider_caller
 from dropline.deliveries.changes import DISPATCH_JOB
-from dropline.riders.errors import RiderInactiveError
-from dropline.core.runtime import UnitOfWork
-from dropline.couriers.portal.schemas import PortalPlace, PortalShift, PortalStop
 from dropline.deliveries.models import (
-    BEFORE_PICKUP_STATUSES,
     IS_ACTIVE_AND_LIVE,
     Delivery,
-    FulfilledBy,
 )
 from dropline.locations.models import Location
 from dropline.partners.models import Partner
+from dropline.riders.errors import RiderInactiveError
 from dropline.riders.models import Rider
 
 COURIER_FLEET_NAME = "Dropline courier"
