@@ -5,8 +5,9 @@ from collections.abc import Awaitable, Callable
 from typing import TypeVar
 
 import typer
+from pydantic import ValidationError
 
-from dropline.core.errors import ApiError
+from dropline.core.errors import ApiError, InvalidInputError
 from dropline.core.runtime import Runtime, UnitOfWork
 from dropline.core.settings import Settings
 
@@ -14,7 +15,7 @@ ResultT = TypeVar("ResultT")
 
 
 def run_command(operation: Callable[[UnitOfWork], Awaitable[ResultT]]) -> ResultT:
-    """Run `operation` in a unit of work. An ApiError prints its detail and exits with 1."""
+    """Run `operation` in a unit of work. A refusal prints its cause and exits with 1."""
 
     async def run_operation() -> ResultT:
         runtime = Runtime(Settings())
@@ -28,4 +29,7 @@ def run_command(operation: Callable[[UnitOfWork], Awaitable[ResultT]]) -> Result
         return asyncio.run(run_operation())
     except ApiError as error:
         typer.echo(f"Error: {error.detail}", err=True)
+        raise typer.Exit(1) from error
+    except ValidationError as error:
+        typer.echo(f"Error: {InvalidInputError.from_pydantic(error.errors()).detail}", err=True)
         raise typer.Exit(1) from error

@@ -1,8 +1,6 @@
 """The rules that a partner's owner can turn on."""
 
-from datetime import timedelta
-
-from sqlalchemy import ColumnElement, Interval, and_, literal
+from sqlalchemy import ColumnElement, and_, text
 
 from dropline.core.runtime import UnitOfWork
 from dropline.couriers.matching import assign_best_candidate
@@ -11,6 +9,7 @@ from dropline.deliveries.assignment import hand_off
 from dropline.deliveries.models import IS_UNASSIGNED, Delivery, FulfilledBy
 from dropline.partners.models import DeliveryMode, Partner
 
+ONE_MINUTE = text("interval '1 minute'")
 IS_WAITING_FOR_RIDER = and_(IS_UNASSIGNED, Delivery.fulfilled_by == FulfilledBy.SELF)
 
 
@@ -20,7 +19,7 @@ def _match_due_deliveries(uow: UnitOfWork) -> ColumnElement[bool]:
 
 def _match_overdue_hybrid_deliveries(uow: UnitOfWork) -> ColumnElement[bool]:
     """A take-back resets `dispatch_at`, which gives the dispatcher the full delay again."""
-    handoff_delay = literal(timedelta(minutes=1), Interval) * Partner.auto_handoff_minutes
+    handoff_delay = Partner.auto_handoff_minutes * ONE_MINUTE
     return and_(
         IS_WAITING_FOR_RIDER,
         Delivery.mode == DeliveryMode.HYBRID,

@@ -4,7 +4,8 @@ from datetime import datetime, timedelta
 from sqlalchemy import select
 
 from dropline.core.runtime import UnitOfWork
-from dropline.deliveries.models import Delivery, DeliveryStatus, StatusEvent
+from dropline.deliveries.models import Delivery, DeliveryStatus
+from dropline.deliveries.queries import list_status_events
 from dropline.partners.models import Partner
 
 LINK_LIFETIME_AFTER_COMPLETION = timedelta(hours=24)
@@ -42,9 +43,5 @@ async def find_tracked_delivery(uow: UnitOfWork, token: str) -> TrackedDelivery 
     row = result.one_or_none()
     if row is None:
         return None
-    events = await uow.session.scalars(
-        select(StatusEvent)
-        .where(StatusEvent.delivery_id == row.Delivery.id)
-        .order_by(StatusEvent.at)
-    )
+    events = await list_status_events(uow, row.Delivery)
     return TrackedDelivery(row.Delivery, row.Partner, {event.status: event.at for event in events})

@@ -1057,6 +1057,36 @@ def upgrade() -> None:
         postgresql_where=sa.text("state != 'success'"),
     )
     op.create_table(
+        "job_declines",
+        sa.Column("delivery_id", sa.Uuid(), nullable=False),
+        sa.Column("courier_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["courier_id"],
+            ["riders.id"],
+            name=op.f("fk_job_declines_courier_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["delivery_id"],
+            ["deliveries.id"],
+            name=op.f("fk_job_declines_delivery_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("delivery_id", "courier_id", name=op.f("pk_job_declines")),
+    )
+    op.create_table(
+        "no_courier_alerts",
+        sa.Column("delivery_id", sa.Uuid(), nullable=False),
+        sa.Column("dispatch_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["delivery_id"],
+            ["deliveries.id"],
+            name=op.f("fk_no_courier_alerts_delivery_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("delivery_id", "dispatch_at", name=op.f("pk_no_courier_alerts")),
+    )
+    op.create_table(
         "order_imports",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("partner_id", sa.Uuid(), nullable=False),
@@ -1296,6 +1326,8 @@ def downgrade() -> None:
     op.drop_table("store_events")
     op.drop_table("status_events")
     op.drop_table("order_imports")
+    op.drop_table("no_courier_alerts")
+    op.drop_table("job_declines")
     op.drop_table("webhook_messages")
     op.drop_table("store_connections")
     op.drop_table("notifications")
