@@ -13,6 +13,7 @@ from dropline.core.settings import Settings
 SERVER_DIRECTORY = Path(__file__).parent.parent
 APP_DEV_DIRECTORY = SERVER_DIRECTORY.parent / "dev"
 DATA_DIRECTORY = APP_DEV_DIRECTORY / "data"
+DEMO_ADDRESSES_PATH = DATA_DIRECTORY / "montevideo-centre-addresses.csv.gz"
 API_PORT = int(os.environ.get("API_PORT", "8000"))
 
 

@@ -1,0 +1,20 @@
+"""Seeds the demo restaurant. Its business, people and orders are invented demo data."""
+
+from datetime import UTC, datetime, timedelta
+
+from dev.seed.business import create_demo
+from dev.seed.deliveries import seed_active_deliveries, seed_history
+from dropline.core.runtime import Runtime
+
+HISTORY_DAYS = 62
+
+STEPS = [
+    seed_history,
+    seed_active_deliveries,
+]
+
+
+async def seed_demo(runtime: Runtime) -> None:
+    demo = await create_demo(runtime, datetime.now(UTC), timedelta(days=HISTORY_DAYS))
+    for step in STEPS:
+        await step(demo)
