@@ -57,3 +57,15 @@ export async function createBusiness(overrides: object = {}): Promise<Business> 
   });
   return { ...owner, locationId: location.id };
 }
+
+/** Invites a staff member to `business` and accepts the invitation. */
+export async function createMember(
+  business: Business,
+  role: 'dispatcher' | 'viewer',
+): Promise<Account> {
+  const email = createEmailAddress();
+  await business.api.post('/members', { email, role });
+  const code = await readEmailedCode(email);
+  const invitation = { email, code, name: 'Sofía Méndez', password: PASSWORD };
+  return createAccount(email, await new ApiClient().post('/auth/accept-invitation', invitation));
+}

@@ -45,3 +45,13 @@ export async function advanceDelivery(
     ...details,
   });
 }
+
+/** Creates a delivery that is in transit with a new rider, unless `overrides` names a `riderId`. */
+export async function createDeliveryInTransit(
+  business: Business,
+  overrides: { riderId?: string; [field: string]: unknown } = {},
+) {
+  const riderId = overrides.riderId ?? (await createRider(business)).id;
+  const delivery = await createDelivery(business, { ...overrides, riderId });
+  return advanceDelivery(business, delivery.id, 'in_transit');
+}
