@@ -1,13 +1,16 @@
+import asyncio
 import logging
 from datetime import UTC, datetime
 
 import httpx
 import pytest
 from sqlalchemy import text
+from typer.testing import CliRunner
 
 from dev.database import add_database_suffix, drop_database, prepare_database
 from dev.settings import DevSettings
 from dev.stand_ins import ManualClock, RecordingJobQueue
+from dropline.cli import cli
 from dropline.core.auth_policy import AuthPolicy
 from dropline.core.database import Base
 from dropline.core.destinations import DestinationPolicy
@@ -131,5 +134,16 @@ def run_queued_jobs(runtime, run_job):
         while runtime.job_queue.requests:
             request = runtime.job_queue.requests.pop(0)
             await run_job(request.name, *request.arguments)
+
+    return run
+
+
+@pytest.fixture
+def run_cli(settings, runtime, monkeypatch):
+    monkeypatch.setattr("dropline.core.commands.Settings", lambda: settings)
+
+    async def run(*arguments):
+        # A command starts an event loop of its own.
+        return await asyncio.to_thread(CliRunner().invoke, cli, list(map(str, arguments)))
 
     return run

@@ -1,21 +1,13 @@
-import asyncio
+from functools import partial
 
 import pytest
-from typer.testing import CliRunner
 
-from dropline.cli import cli
 from tests.support.billing import change_plan, list_invoices
 
 
 @pytest.fixture
-def run_invoices_command(settings, monkeypatch):
-    monkeypatch.setattr("dropline.core.commands.Settings", lambda: settings)
-
-    async def run(*arguments):
-        # A command starts an event loop of its own.
-        return await asyncio.to_thread(CliRunner().invoke, cli, ["invoices", *arguments])
-
-    return run
+def run_invoices_command(run_cli):
+    return partial(run_cli, "invoices")
 
 
 @pytest.fixture
