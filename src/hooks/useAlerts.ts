@@ -5,6 +5,7 @@ import {
   markAllNotificationsRead,
   markNotificationRead,
 } from '../services/api/generated/endpoints';
+import { useHasPermission } from './useSession';
 
 export const alertKeys = {
   all: ['alerts'] as const,
@@ -14,6 +15,11 @@ export const alertKeys = {
 
 /** New alerts arrive through the PushService. This interval catches those read on another phone. */
 const UNREAD_COUNT_INTERVAL_MS = 60_000;
+
+/** Every alert asks for an action, so a member who can only read receives none. */
+export function useReceivesAlerts(): boolean {
+  return useHasPermission('deliveries:write');
+}
 
 export function useAlertsQuery() {
   return useInfiniteQuery({

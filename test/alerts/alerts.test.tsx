@@ -71,6 +71,13 @@ test('a signed-in member is registered for push once', async () => {
   await waitFor(() => expect(services.push.registrationCount).toBe(1));
 });
 
+test('a viewer has no bell and is not asked for the notification permission', async () => {
+  const { services } = await renderApp({ role: 'viewer' });
+
+  expect(screen.queryByRole('button', { name: /^Alerts/ })).toBeNull();
+  expect(services.push.registrationCount).toBe(0);
+});
+
 test('a pushed message is shown as a system notification', async () => {
   const { services } = await renderApp();
   const message = { id: 'alert-1', title: 'Webhook turned off', body: 'It failed for 3 days.' };

@@ -20,7 +20,9 @@ function renderCash() {
 }
 
 function renderRiderBalance() {
-  server.areas.cash.balances.items = [{ ...HELD_CASH, riderId: 'rider-1', riderName: 'Mateo Ruiz' }];
+  server.areas.cash.balances.items = [
+    { ...HELD_CASH, riderId: 'rider-1', riderName: 'Mateo Ruiz' },
+  ];
   return renderCash();
 }
 

@@ -1,10 +1,14 @@
 import Bell from 'lucide-react-native/icons/bell';
 
-import { useUnreadAlertCount } from '../../hooks/useAlerts';
+import { useReceivesAlerts, useUnreadAlertCount } from '../../hooks/useAlerts';
 import { useAppNavigation } from '../../navigation/hooks';
 import { IconButton } from '../shared';
 
 export function AlertsButton() {
+  return useReceivesAlerts() ? <BellButton /> : null;
+}
+
+function BellButton() {
   const navigation = useAppNavigation();
   const unreadCount = useUnreadAlertCount();
   return (

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
-import { alertKeys } from '../../hooks/useAlerts';
+import { alertKeys, useReceivesAlerts } from '../../hooks/useAlerts';
 import { useSession } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/hooks';
 import { listNotifications } from '../../services/api/generated/endpoints';
@@ -12,6 +12,8 @@ import { useOpenAlert } from './useOpenAlert';
 export function PushListener() {
   const { push } = useServices();
   const { needsOnboarding } = useSession();
+  // Registering prompts for a permission, which would interrupt the set-up.
+  const isEnabled = useReceivesAlerts() && !needsOnboarding;
   const queryClient = useQueryClient();
   const navigation = useAppNavigation();
   const openAlert = useOpenAlert();
@@ -27,8 +29,7 @@ export function PushListener() {
   });
 
   useEffect(() => {
-    // Registering prompts for a permission, which would interrupt the set-up.
-    if (needsOnboarding) {
+    if (!isEnabled) {
       return;
     }
     const unsubscribeFromMessages = push.onMessage(message => {
@@ -43,7 +44,7 @@ export function PushListener() {
       unsubscribeFromOpens();
       void push.unregister();
     };
-  }, [push, queryClient, needsOnboarding]);
+  }, [push, queryClient, isEnabled]);
 
   return null;
 }

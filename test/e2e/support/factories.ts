@@ -9,8 +9,8 @@ export function createRider({ api }: Business, overrides: object = {}) {
   });
 }
 
-export function createDelivery({ api, locationId }: Business, overrides: object = {}) {
-  return api.post('/deliveries', {
+export function buildDeliveryBody({ locationId }: Business, overrides: object = {}) {
+  return {
     locationId,
     dropAddress: 'Bulevar España 2431, Pocitos',
     dropLat: -34.9098,
@@ -19,7 +19,11 @@ export function createDelivery({ api, locationId }: Business, overrides: object 
     customerPhone: '+598 99 555 014',
     mode: 'self',
     ...overrides,
-  });
+  };
+}
+
+export function createDelivery(business: Business, overrides: object = {}) {
+  return business.api.post('/deliveries', buildDeliveryBody(business, overrides));
 }
 
 /** Moves an assigned delivery through each status up to `status`. `details` go with the last. */
