@@ -6,24 +6,16 @@ from tempfile import TemporaryDirectory
 
 from dev.settings import DevSettings, create_dev_runtime
 from dropline.core.logging import configure_logging
-from dropline.worker import create_worker
+from dropline.worker import WORKER_ARGUMENTS, create_worker
 
 
 def main() -> None:
     configure_logging(level=logging.WARNING)
     worker = create_worker(DevSettings(), create_dev_runtime)
     with TemporaryDirectory() as schedule_directory:
+        schedule_path = Path(schedule_directory) / "schedule"
         worker.worker_main(
-            [
-                "--quiet",
-                "worker",
-                "--concurrency=2",
-                "--beat",
-                f"--schedule={Path(schedule_directory) / 'schedule'}",
-                "--without-mingle",
-                "--without-gossip",
-                "--without-heartbeat",
-            ]
+            [*WORKER_ARGUMENTS, "--concurrency=2", "--beat", f"--schedule={schedule_path}"]
         )
 
 

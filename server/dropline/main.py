@@ -1,4 +1,4 @@
-"""The API application and its production entry point."""
+"""The API application."""
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -19,10 +19,8 @@ from dropline.cash_settlements.router import router as cash_settlements_router
 from dropline.core.error_handlers import PROBLEM_MEDIA_TYPE, add_error_handlers
 from dropline.core.errors import Problem
 from dropline.core.health import router as health_router
-from dropline.core.logging import configure_logging
 from dropline.core.middleware import BodyLimitMiddleware, RequestContextMiddleware
 from dropline.core.runtime import Runtime
-from dropline.core.settings import Settings
 from dropline.couriers.router import router as couriers_router
 from dropline.deliveries.router import router as deliveries_router
 from dropline.geo.router import router as geo_router
@@ -98,8 +96,3 @@ def create_app(runtime: Runtime) -> FastAPI:
     app.state.rate_limiter = RateLimiter(runtime)
     app.state.request_log_writer = RequestLogWriter(runtime)
     return app
-
-
-def create_production_app() -> FastAPI:
-    configure_logging()
-    return create_app(Runtime(Settings()))

@@ -6,7 +6,7 @@ from collections.abc import Callable
 from functools import cache
 
 from celery import Celery
-from celery.signals import worker_process_shutdown
+from celery.signals import setup_logging, worker_process_shutdown
 
 from dropline.api_keys.tasks import JOBS as API_KEYS_JOBS
 from dropline.auth.tasks import JOBS as AUTH_JOBS
@@ -30,10 +30,21 @@ JOBS = [
     *BILLING_JOBS,
     *NOTIFICATIONS_JOBS,
 ]
+WORKER_ARGUMENTS = [
+    "--quiet",
+    "worker",
+    "--without-mingle",
+    "--without-gossip",
+    "--without-heartbeat",
+]
 
 
 def create_worker(settings: Settings, create_runtime: Callable[[Settings], Runtime]) -> Celery:
     celery = create_celery(settings)
+
+    @setup_logging.connect(weak=False)
+    def keep_logging_configuration(**_: object) -> None:
+        """A receiver of this signal keeps Celery from replacing the JSON log format."""
 
     # Called by the first job of each process, since neither a loop nor a pool survives a fork.
     @cache

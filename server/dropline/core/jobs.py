@@ -45,7 +45,6 @@ def create_celery(settings: Settings) -> Celery:
         broker_connection_max_retries=None,
         task_ignore_result=True,
         worker_prefetch_multiplier=1,
-        worker_hijack_root_logger=False,
     )
     return celery
 

@@ -11,6 +11,7 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from dropline.core.database import generate_id
 from dropline.core.error_handlers import create_problem_response
 from dropline.core.errors import InternalError
+from dropline.core.request_metrics import observe_request
 
 MEGABYTE = 1024 * 1024
 MAX_JSON_BYTES = 2 * MEGABYTE
@@ -54,14 +55,20 @@ class RequestContextMiddleware:
                     raise
                 error = InternalError(f"Request {request_id} failed")
                 await create_problem_response(request, error)(scope, receive, send_with_request_id)
-            # The route's template is logged, since paths and queries hold tokens and phones.
-            logger.info(
-                "request",
-                method=scope["method"],
-                route=getattr(scope.get("route"), "path", None),
-                status=status_code,
-                duration_ms=round((time.perf_counter() - started_at) * 1000, 1),
-            )
+            _log_request(scope, status_code, time.perf_counter() - started_at)
+
+
+def _log_request(scope: Scope, status_code: int | None, seconds: float) -> None:
+    # The route's template is logged, since paths and queries hold tokens and phones.
+    route = getattr(scope.get("route"), "path", None)
+    observe_request(scope["method"], route, status_code, seconds)
+    logger.info(
+        "request",
+        method=scope["method"],
+        route=route,
+        status=status_code,
+        duration_ms=round(seconds * 1000, 1),
+    )
 
 
 class BodyLimitMiddleware:

@@ -39,6 +39,9 @@ class Settings(DatabaseSettings):
     billing_bank_details: dict[str, str] = {}
     billing_email: str | None = None
 
+    metrics_host: str = "127.0.0.1"
+    metrics_port: int | None = None
+
     tiles_path: Path | None = None
     tile_url_template: str | None = None
     tile_attribution: str = "© OpenStreetMap contributors"

@@ -1,0 +1,3 @@
+from dropline.cli import cli
+
+cli(prog_name="dropline")
