@@ -8,6 +8,8 @@ from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 
 from dropline.analytics.router import router as analytics_router
+from dropline.api_docs.router import outgoing_router
+from dropline.api_docs.router import router as api_docs_router
 from dropline.api_keys.middleware import RateLimitMiddleware, RequestLogMiddleware
 from dropline.api_keys.rate_limit import RateLimiter
 from dropline.api_keys.request_log import RequestLogWriter
@@ -45,6 +47,7 @@ ROUTERS = [
     geo_router,
     api_keys_router,
     webhooks_router,
+    api_docs_router,
     order_imports_router,
     cash_settlements_router,
     analytics_router,
@@ -69,6 +72,7 @@ def create_routed_app() -> FastAPI:
         version=version("dropline"),
         lifespan=lifespan,
         docs=None,
+        webhooks=outgoing_router,
         generate_unique_id_function=lambda route: to_camel(route.name),
         responses={
             "default": {

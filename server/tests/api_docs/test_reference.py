@@ -43,12 +43,13 @@ def test_page_refers_to_no_other_host(reference_html, runtime):
     assert urls == [f"{runtime.settings.public_url}/openapi.json"]
 
 
-def test_key_reaches_only_deliveries_addresses_and_reads_of_the_fleet(app):
+def test_key_reaches_only_deliveries_quotes_addresses_and_reads_of_the_fleet(app):
     areas = {(path.split("/")[1], method == "GET") for method, path in list_public_routes(app)}
 
     assert areas == {
         ("deliveries", True),
         ("deliveries", False),
+        ("quotes", False),
         ("geo", True),
         ("locations", True),
         ("riders", True),
