@@ -2,6 +2,7 @@
 
 from datetime import UTC, datetime, timedelta
 
+from dev.seed.alerts import mark_old_alerts_read
 from dev.seed.business import create_demo
 from dev.seed.deliveries import seed_active_deliveries, seed_history
 from dropline.core.runtime import Runtime
@@ -11,6 +12,7 @@ HISTORY_DAYS = 62
 STEPS = [
     seed_history,
     seed_active_deliveries,
+    mark_old_alerts_read,
 ]
 
 

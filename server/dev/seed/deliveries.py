@@ -4,6 +4,7 @@ from datetime import datetime, timedelta
 from zoneinfo import ZoneInfo
 
 from dev.seed.business import Demo
+from dev.seed.cash import settle_finished_day
 from dev.seed.orders import build_order
 from dropline.auth.caller import Caller
 from dropline.core.local_days import get_day_start
@@ -42,6 +43,7 @@ ACTIVE_DELIVERIES = [
 async def seed_history(demo: Demo) -> None:
     generator = demo.generator
     for created_at in _list_order_times(demo):
+        await settle_finished_day(demo, created_at)
         [mode] = generator.choices(list(MODE_WEIGHTS), list(MODE_WEIGHTS.values()))
         [status] = generator.choices(list(OUTCOME_WEIGHTS), list(OUTCOME_WEIGHTS.values()))
         await _seed_delivery(demo, _build_request(demo, mode), status, created_at)
@@ -121,7 +123,13 @@ def _build_outcome(demo: Demo, delivery: Delivery, status: DeliveryStatus) -> St
     if status == DeliveryStatus.FAILED:
         [reason] = demo.generator.choices(list(FailReason), [8, 4, 2, 2, 1, 0])
         return StatusChange(status=status, fail_reason=reason)
-    return StatusChange(status=status, recipient_name=delivery.customer_name)
+    collected = delivery.cod_amount
+    # Now and then a customer has no change and pays the round hundred below.
+    if collected and demo.generator.random() < 0.1:
+        collected -= collected % 100
+    return StatusChange(
+        status=status, recipient_name=delivery.customer_name, cod_collected=collected
+    )
 
 
 def _advance_clock(demo: Demo, min_minutes: float, max_minutes: float) -> None:
