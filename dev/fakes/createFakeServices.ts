@@ -7,6 +7,7 @@ import {
   FakeSharingService,
   FakeTokenStorage,
 } from './deviceFakes';
+import { FakeBillingService } from './FakeBillingService';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { FakeMapView } from './FakeMapView';
 import { FakePushService } from './FakePushService';
@@ -21,6 +22,7 @@ export function createFakeServices(apiBaseUrl: string) {
     clipboard: new FakeClipboardService(),
     haptics: new FakeHapticsService(),
     push: new FakePushService(),
+    billing: new FakeBillingService(),
     MapView: FakeMapView,
     DateTimePicker: FakeDateTimePicker,
   } satisfies Services;

@@ -2,6 +2,7 @@ import { AppRegistry } from 'react-native';
 
 import { App } from '../../App';
 import { name as appName } from '../../app.json';
+import { serverBillingService } from '../../src/services/billing.service';
 import type { Services } from '../../src/services/ServicesProvider';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
@@ -23,6 +24,7 @@ const services: Services = {
   documentPicker: browserDocumentPicker,
   sharing: browserSharing,
   clipboard: browserClipboard,
+  billing: serverBillingService,
   MapView: LeafletMapView,
   DateTimePicker: BrowserDateTimePicker,
 };

@@ -1,5 +1,6 @@
 import { createContext, useContext, type ComponentType, type ReactNode } from 'react';
 
+import type { BillingService } from './billing.types';
 import type { DateTimePickerProps } from './dateTimePicker.types';
 import type {
   ClipboardService,
@@ -23,6 +24,7 @@ export interface Services {
   clipboard: ClipboardService;
   haptics: HapticsService;
   push: PushService;
+  billing: BillingService;
   MapView: ComponentType<MapViewProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

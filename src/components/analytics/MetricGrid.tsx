@@ -1,6 +1,6 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, spacing, tones } from '../../theme';
@@ -13,22 +13,20 @@ const MIN_THREE_COLUMN_WIDTH = 370;
 const MAX_LARGE_VALUE_LENGTH = 7;
 
 interface MetricGridProps {
-  cells: ReactNode[];
+  children: ReactNode;
 }
 
 interface MetricCardProps {
   metric: Metric;
 }
 
-export function MetricGrid({ cells }: MetricGridProps) {
+export function MetricGrid({ children }: MetricGridProps) {
   const { width, fontScale } = useWindowDimensions();
   const cellStyle = width / fontScale < MIN_THREE_COLUMN_WIDTH ? styles.half : styles.third;
   return (
     <View style={styles.grid}>
-      {cells.map((cell, index) => (
-        <View key={index} style={cellStyle}>
-          {cell}
-        </View>
+      {Children.map(children, cell => (
+        <View style={cellStyle}>{cell}</View>
       ))}
     </View>
   );

@@ -27,11 +27,11 @@ export function SummarySection({ summary }: SummarySectionProps) {
       <AppText variant="caption" isMuted style={styles.caption}>
         {joinParts(formatRange(summary), summary.previous.totalCount > 0 && comparison)}
       </AppText>
-      <MetricGrid
-        cells={metrics.map(metric => (
-          <MetricCard metric={metric} />
+      <MetricGrid>
+        {metrics.map(metric => (
+          <MetricCard key={metric.label} metric={metric} />
         ))}
-      />
+      </MetricGrid>
       <TrendChart key={`${summary.from}/${summary.to}`} summary={summary} />
       <BreakdownCard
         title="By mode"
@@ -57,11 +57,11 @@ export function SummarySkeleton() {
       <View style={styles.caption}>
         <Skeleton width={200} height={16} />
       </View>
-      <MetricGrid
-        cells={Array.from({ length: METRIC_COUNT }, () => (
-          <Skeleton height={88} radius={20} />
+      <MetricGrid>
+        {[...Array(METRIC_COUNT).keys()].map(index => (
+          <Skeleton key={index} height={88} radius={20} />
         ))}
-      />
+      </MetricGrid>
       <Skeleton height={256} radius={radii.card} />
       <Skeleton height={114} radius={radii.card} />
     </View>

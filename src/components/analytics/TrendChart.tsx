@@ -51,7 +51,9 @@ export function TrendChart({ summary: { series, interval } }: TrendChartProps) {
       ? formatTime(point.startsAt, timeZone)
       : formatLocalDate(point.startsAt.slice(0, 10), datePattern);
   const axisPattern = getAxisPattern(series.length);
-  const axisLabels = new Map(series.map(point => [point.startsAt, formatPoint(point, axisPattern)]));
+  const axisLabels = new Map(
+    series.map(point => [point.startsAt, formatPoint(point, axisPattern)]),
+  );
 
   return (
     <AnalyticsCard title={title}>

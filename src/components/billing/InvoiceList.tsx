@@ -83,7 +83,9 @@ function InvoiceRow({ invoice }: InvoiceRowProps) {
       title={invoice.number}
       subtitle={date}
       accessibilityLabel={`Invoice ${invoice.number}, ${amount}, ${chip.label}, ${date}`}
-      onPress={isOnline ? () => !openInvoice.isPending && openInvoice.mutate(invoice.id) : undefined}
+      onPress={
+        isOnline ? () => !openInvoice.isPending && openInvoice.mutate(invoice.id) : undefined
+      }
       trailing={
         openInvoice.isPending ? (
           <ActivityIndicator aria-label="Opening" color={colors.textMuted} />

@@ -32,7 +32,7 @@ export function PlansScreen() {
         query={query}
         skeleton={
           <View style={styles.skeleton}>
-            {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
+            {[...Array(SKELETON_CARD_COUNT).keys()].map(index => (
               <Skeleton key={index} height={160} radius={radii.card} />
             ))}
           </View>

@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 
+import { serverBillingService } from '../billing.service';
 import { pollInbox } from '../inboxPoller';
 import type { Services } from '../ServicesProvider';
 import { nativeClipboard } from './clipboard';
@@ -25,6 +26,7 @@ export function createNativeServices(apiBaseUrl: string): Services {
     clipboard: nativeClipboard,
     haptics: nativeHaptics,
     push: new NotifeePushService(pollInbox),
+    billing: serverBillingService,
     MapView: NativeMapView,
     DateTimePicker: NativeDateTimePicker,
   };
