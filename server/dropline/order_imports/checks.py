@@ -97,6 +97,8 @@ class OrderChecker:
 
 def merge_issues(issues: list[OrderIssue]) -> list[OrderIssue]:
     """Keep the first issue of each field, which is the one closest to the cause."""
+    if issues and issues[0].reason is ReviewReason.UNREADABLE:
+        return issues[:1]
     issues_by_key: dict[str, OrderIssue] = {}
     for issue in issues:
         issues_by_key.setdefault(issue.field or issue.message, issue)

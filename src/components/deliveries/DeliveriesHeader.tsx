@@ -10,6 +10,7 @@ import { useAppNavigation } from '../../navigation/hooks';
 import { countFilters, useDeliveryFiltersStore } from '../../store/deliveryFilters.store';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { AlertsButton } from '../alerts/AlertsButton';
+import { CsvImportButton } from '../imports/CsvImportButton';
 import { AppText, Avatar, IconButton, Row, SearchField } from '../shared';
 import { DeliveryFilterSheet } from './DeliveryFilterSheet';
 
@@ -63,6 +64,7 @@ export function DeliveriesHeader() {
           badgeCount={filterCount}
           onPress={() => setIsFilterSheetOpen(true)}
         />
+        <CsvImportButton />
       </Row>
       {isFilterSheetOpen && <DeliveryFilterSheet onClose={() => setIsFilterSheetOpen(false)} />}
     </View>

@@ -15,8 +15,6 @@ interface OrderSummaryProps {
 /** Who the order is for, where it goes, and what keeps it from becoming a delivery. */
 export function OrderSummary({ draft, issues, details, isMuted = false }: OrderSummaryProps) {
   const hasContact = !!(draft.customerName || draft.dropAddress);
-  // Without any contact data, the first issue is the cause of all the others.
-  const shownIssues = hasContact ? issues : issues.slice(0, 1);
   return (
     <>
       {hasContact && (
@@ -34,7 +32,7 @@ export function OrderSummary({ draft, issues, details, isMuted = false }: OrderS
           )}
         </View>
       )}
-      {shownIssues.map(issue => (
+      {issues.map(issue => (
         <Notice
           key={issue.message}
           tone={isMuted ? 'neutral' : 'warning'}

@@ -22,8 +22,7 @@ export function getOrderName({ draft }: OrderImportResponse): string {
 
 function getFixLabel({ issues }: OrderImportResponse): string {
   const [issue] = issues;
-  const isMainIssue = issues.length === 1 || issue?.reason === 'unreadable';
-  return issue && isMainIssue ? REVIEW_REASON_LABELS[issue.reason].action : 'Fix order';
+  return issue && issues.length === 1 ? REVIEW_REASON_LABELS[issue.reason].action : 'Fix order';
 }
 
 function RestoreButton({ order }: { order: OrderImportResponse }) {

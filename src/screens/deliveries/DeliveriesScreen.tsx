@@ -9,6 +9,7 @@ import { DeliveryCard } from '../../components/deliveries/DeliveryCard';
 import { DeliveryListSkeleton } from '../../components/deliveries/DeliveryListSkeleton';
 import { SelectionBar } from '../../components/deliveries/SelectionBar';
 import { StatusTabs } from '../../components/deliveries/StatusTabs';
+import { ReviewQueueBanner } from '../../components/imports/ReviewQueueBanner';
 import { Fab, NoResultsState, Notice, QueryList, SectionTitle } from '../../components/shared';
 import { useDeliveryList } from '../../hooks/useDeliveryList';
 import { useDeliverySelection } from '../../hooks/useDeliverySelection';
@@ -65,9 +66,13 @@ export function DeliveriesScreen() {
         keyExtractor={row => row.id}
         getItemType={row => (isDeliveryRow(row) ? 'delivery' : 'title')}
         header={
-          isQueue &&
-          feed?.isTruncated && (
-            <Notice message="Showing the deliveries that are due first. Search to find a later one." />
+          isQueue && (
+            <>
+              <ReviewQueueBanner />
+              {feed?.isTruncated && (
+                <Notice message="Showing the deliveries that are due first. Search to find a later one." />
+              )}
+            </>
           )
         }
         skeleton={<DeliveryListSkeleton />}

@@ -23,7 +23,7 @@ export function CsvImportScreen() {
         setSelection({ file, pickCount: (selection?.pickCount ?? 0) + 1 });
       }
     } catch {
-      showToast('Couldn’t open that file. Try another.', 'error');
+      showToast('Couldn’t open that file. Try another.', 'danger');
     }
   };
 
