@@ -5,13 +5,15 @@ from datetime import UTC, datetime, timedelta
 from dev.seed.alerts import mark_old_alerts_read
 from dev.seed.business import create_demo
 from dev.seed.deliveries import seed_active_deliveries, seed_history
+from dev.seed.invoices import pay_past_invoices
 from dropline.core.runtime import Runtime
 
-HISTORY_DAYS = 62
+HISTORY_DAYS = 66
 
 STEPS = [
     seed_history,
     seed_active_deliveries,
+    pay_past_invoices,
     mark_old_alerts_read,
 ]
 
