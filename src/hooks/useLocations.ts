@@ -31,6 +31,6 @@ export function useDeleteLocationMutation() {
   return useMutation({
     mutationFn: (locationId: string) => deleteLocation(locationId),
     meta: { hasInlineError: true },
-    onSuccess: () => void queryClient.invalidateQueries({ queryKey: locationKeys.all }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: locationKeys.all }),
   });
 }

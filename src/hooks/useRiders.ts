@@ -2,9 +2,11 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { fetchAllPages } from '../services/api/fetchAllPages';
 import {
+  createPortalLink,
   createRider,
   deleteRider,
   listRiders,
+  revokePortalLink,
   updateRider,
 } from '../services/api/generated/endpoints';
 import type { RiderCreate } from '../services/api/generated/endpoints.schemas';
@@ -25,22 +27,22 @@ export function useRidersQuery({ isPolling = false } = {}) {
   });
 }
 
-/** Updates `riderId`, or creates a rider without it. */
-export function useSaveRiderMutation(riderId?: string) {
+function useRiderMutation<Variables, Result>(send: (variables: Variables) => Promise<Result>) {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (rider: RiderCreate) =>
-      riderId ? updateRider(riderId, rider) : createRider(rider),
+    mutationFn: (variables: Variables) => send(variables),
     meta: { hasInlineError: true },
     onSuccess: () => queryClient.invalidateQueries({ queryKey: riderKeys.all }),
   });
 }
 
-export function useDeleteRiderMutation() {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (riderId: string) => deleteRider(riderId),
-    meta: { hasInlineError: true },
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: riderKeys.all }),
-  });
+/** Updates `riderId`, or creates a rider without it. */
+export function useSaveRiderMutation(riderId?: string) {
+  return useRiderMutation((rider: RiderCreate) =>
+    riderId ? updateRider(riderId, rider) : createRider(rider),
+  );
 }
+
+export const useDeleteRiderMutation = () => useRiderMutation(deleteRider);
+export const useCreatePortalLinkMutation = () => useRiderMutation(createPortalLink);
+export const useRevokePortalLinkMutation = () => useRiderMutation(revokePortalLink);

@@ -13,9 +13,9 @@ import { useAppNavigation } from '../../navigation/hooks';
 import { BusinessType, type RegionList } from '../../services/api/generated/endpoints.schemas';
 import { BUSINESS_TYPE_LABELS } from '../../utils/accountLabels';
 import { getDeviceTimeZone } from '../../utils/timeZones';
-import { createRequiredTextSchema, emailSchema } from '../../utils/validation';
+import { emailSchema } from '../../utils/validation';
 import { EmailField, FormScreen, PasswordField, SelectField, TextField } from '../shared';
-import { NEW_PASSWORD_HINT, newPasswordSchema } from './authSchemas';
+import { businessNameSchema, NEW_PASSWORD_HINT, newPasswordSchema } from './authSchemas';
 
 interface SignUpFormProps {
   regions: RegionList;
@@ -26,7 +26,7 @@ export const SIGN_UP_TITLE = 'Create a business account';
 const signUpSchema = z.object({
   email: emailSchema,
   password: newPasswordSchema,
-  businessName: createRequiredTextSchema('Enter your business’s name.', 80),
+  businessName: businessNameSchema,
   businessType: z.enum(BusinessType, 'Choose a business type.'),
   country: z.string().min(1, 'Choose a country.'),
   currency: z.string().min(1, 'Choose a currency.'),

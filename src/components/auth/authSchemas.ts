@@ -14,3 +14,5 @@ export const newPasswordSchema = z
 export const codeSchema = z.string().length(6, 'Enter the six digits from the e-mail.');
 
 export const memberNameSchema = createRequiredTextSchema('Enter your name.', 80);
+
+export const businessNameSchema = createRequiredTextSchema('Enter your business’s name.', 80);

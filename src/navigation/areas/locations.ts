@@ -1,10 +1,13 @@
+import { LocationFormScreen } from '../../screens/locations/LocationFormScreen';
+import { LocationsScreen } from '../../screens/locations/LocationsScreen';
+import type { LocationResponse } from '../../services/api/generated/endpoints.schemas';
 import type { NavigationArea } from '../area.types';
 
 export type LocationsParamList = {
   Locations: undefined;
-  LocationForm: { locationId?: string } | undefined;
+  LocationForm: { location: LocationResponse } | undefined;
 };
 
 export const locationsArea: NavigationArea<LocationsParamList> = {
-  screens: {},
+  screens: { Locations: LocationsScreen, LocationForm: LocationFormScreen },
 };
