@@ -2,14 +2,13 @@
 
 import asyncio
 
-from passlib.hash import bcrypt_sha256
+from passlib.context import CryptContext
 
 from dropline.core.runtime import Runtime
 
 
 async def hash_password(runtime: Runtime, password: str) -> str:
-    hasher = bcrypt_sha256.using(rounds=runtime.auth_policy.bcrypt_rounds)
-    return await asyncio.to_thread(hasher.hash, password)
+    return await asyncio.to_thread(_create_context(runtime).hash, password)
 
 
 async def verify_password(runtime: Runtime, password: str, password_hash: str | None) -> bool:
@@ -17,4 +16,9 @@ async def verify_password(runtime: Runtime, password: str, password_hash: str | 
     if password_hash is None:
         await hash_password(runtime, password)
         return False
-    return await asyncio.to_thread(bcrypt_sha256.verify, password, password_hash)
+    return await asyncio.to_thread(_create_context(runtime).verify, password, password_hash)
+
+
+def _create_context(runtime: Runtime) -> CryptContext:
+    # Plain bcrypt ignores everything after 72 bytes.
+    return CryptContext(["bcrypt_sha256"], bcrypt_sha256__rounds=runtime.auth_policy.bcrypt_rounds)

@@ -4,11 +4,13 @@ import structlog
 from sqlalchemy import delete, func, select
 
 from dropline.auth.caller import Caller
+from dropline.billing.closing import check_account_is_settled
+from dropline.cash_settlements.balances import get_courier_held_cash
 from dropline.core.errors import InvalidInputError
 from dropline.core.runtime import UnitOfWork
 from dropline.deliveries.models import IS_ACTIVE_AND_LIVE, Delivery, PartnerCounter
 from dropline.members.service import lock_team
-from dropline.partners.errors import ActiveDeliveriesError
+from dropline.partners.errors import ActiveDeliveriesError, CourierCashUnsettledError
 from dropline.partners.models import Partner
 
 logger = structlog.get_logger()
@@ -22,6 +24,12 @@ async def check_partner_can_be_deleted(uow: UnitOfWork, partner: Partner) -> Non
         raise ActiveDeliveriesError(
             f"The partner has {active_count} active deliveries; complete or cancel them first",
             extensions={"activeCount": active_count},
+        )
+    await check_account_is_settled(uow, partner)
+    if held_cash := await get_courier_held_cash(uow, partner.id):
+        raise CourierCashUnsettledError(
+            f"Platform couriers hold {held_cash} {partner.currency} of the partner's cash; "
+            "the operator must settle it first"
         )
 
 

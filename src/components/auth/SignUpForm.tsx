@@ -12,6 +12,7 @@ import { useSubmit } from '../../hooks/useSubmit';
 import { useAppNavigation } from '../../navigation/hooks';
 import { BusinessType, type RegionList } from '../../services/api/generated/endpoints.schemas';
 import { BUSINESS_TYPE_LABELS } from '../../utils/accountLabels';
+import { createOptions } from '../../utils/deliveryLabels';
 import { getDeviceTimeZone } from '../../utils/timeZones';
 import { emailSchema } from '../../utils/validation';
 import { EmailField, FormScreen, PasswordField, SelectField, TextField } from '../shared';
@@ -102,7 +103,7 @@ export function SignUpForm({ regions: { countries, currencies } }: SignUpFormPro
         name="businessType"
         label="Business type"
         icon={Tag}
-        options={Object.entries(BUSINESS_TYPE_LABELS).map(([value, label]) => ({ value, label }))}
+        options={createOptions(BUSINESS_TYPE_LABELS)}
       />
       <SelectField
         control={control}

@@ -68,7 +68,7 @@ export function DeliveryRules() {
         setting="autoAssignRiders"
         icon={Bike}
         title="Assign riders automatically"
-        subtitle="New deliveries go to the best rider on shift."
+        subtitle="Picks the best rider with fewer than 3 stops. Riders go on shift from their link."
       />
       <HandoffRow />
       <RuleSwitch

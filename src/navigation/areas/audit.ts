@@ -1,3 +1,4 @@
+import { AuditLogScreen } from '../../screens/audit/AuditLogScreen';
 import type { NavigationArea } from '../area.types';
 
 export type AuditParamList = {
@@ -5,5 +6,5 @@ export type AuditParamList = {
 };
 
 export const auditArea: NavigationArea<AuditParamList> = {
-  screens: {},
+  screens: { AuditLog: AuditLogScreen },
 };
