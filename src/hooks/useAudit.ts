@@ -21,5 +21,9 @@ export function useAuditEntriesQuery(filters: ListAuditEntriesParams) {
 }
 
 export function useAuditActorsQuery() {
-  return useQuery({ queryKey: auditKeys.actors, queryFn: () => listAuditActors(), select: actors => actors.items });
+  return useQuery({
+    queryKey: auditKeys.actors,
+    queryFn: () => listAuditActors(),
+    select: actors => actors.items,
+  });
 }

@@ -9,7 +9,12 @@ import {
   updateMember,
   updateProfile,
 } from '../services/api/generated/endpoints';
-import type { MemberInvite, MemberResponse, ProfileUpdate, Role } from '../services/api/generated/endpoints.schemas';
+import type {
+  MemberInvite,
+  MemberResponse,
+  ProfileUpdate,
+  Role,
+} from '../services/api/generated/endpoints.schemas';
 import type { ErrorMessages } from '../utils/errorMessages';
 import { showToast } from '../utils/toast';
 import { useSession, useSessionActions } from './useSession';

@@ -1,7 +1,11 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { hasErrorStatus } from '../services/api/apiError';
-import { checkPartnerDeletion, deletePartner, updatePartner } from '../services/api/generated/endpoints';
+import {
+  checkPartnerDeletion,
+  deletePartner,
+  updatePartner,
+} from '../services/api/generated/endpoints';
 import type { PartnerUpdate } from '../services/api/generated/endpoints.schemas';
 import { useSessionActions } from './useSession';
 

@@ -4,7 +4,8 @@ from unittest.mock import patch
 import bcrypt
 import pytest
 
-from tests.support.accounts import EMAIL, OTHER_PASSWORD, get_outcome
+from tests.support.accounts import EMAIL, OTHER_PASSWORD
+from tests.support.problems import get_status_and_code
 
 
 async def test_email_ignores_letter_case(accounts):
@@ -19,7 +20,7 @@ async def test_wrong_password_and_unknown_address_get_the_same_response(accounts
     wrong_password = await accounts.log_in(OTHER_PASSWORD)
     unknown_address = await accounts.log_in(email="unknown@example.com")
 
-    assert get_outcome(wrong_password) == (401, "invalid_credentials")
+    assert get_status_and_code(wrong_password) == (401, "invalid_credentials")
     assert wrong_password.json() == unknown_address.json()
 
 
@@ -38,7 +39,10 @@ async def test_unverified_signup_is_named_only_with_its_password(accounts):
     signup_id = (await accounts.sign_up()).json()["signupId"]
 
     assert (await accounts.log_in()).json()["signupId"] == signup_id
-    assert get_outcome(await accounts.log_in(OTHER_PASSWORD)) == (401, "invalid_credentials")
+    assert get_status_and_code(await accounts.log_in(OTHER_PASSWORD)) == (
+        401,
+        "invalid_credentials",
+    )
 
 
 async def test_password_is_compared_past_72_bytes(accounts):

@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.accounts import EMAIL, OTHER_PASSWORD, PASSWORD, get_outcome
+from tests.support.accounts import EMAIL, OTHER_PASSWORD, PASSWORD
+from tests.support.problems import get_status_and_code
 
 
 @pytest.fixture
@@ -55,7 +56,7 @@ async def test_code_of_another_purpose_resets_nothing(accounts, tokens, business
 
     response = await accounts.post("reset-password", email=EMAIL, code=code, password=PASSWORD)
 
-    assert get_outcome(response) == (422, "invalid_code")
+    assert get_status_and_code(response) == (422, "invalid_code")
 
 
 async def test_change_replaces_the_password(accounts, tokens):
@@ -74,7 +75,7 @@ async def test_change_revokes_earlier_refresh_tokens(accounts, tokens):
 async def test_change_requires_the_current_password(accounts, tokens):
     response = await change_password(accounts, tokens, current_password="wrong-password")
 
-    assert get_outcome(response) == (422, "wrong_password")
+    assert get_status_and_code(response) == (422, "wrong_password")
 
 
 async def test_audit_log_holds_no_password_or_hash(accounts, tokens):

@@ -1,16 +1,13 @@
 import asyncio
 
 import pytest
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from dropline.auth.models import EmailCode, Signup
 from dropline.partners.models import Partner
-from tests.support.accounts import EMAIL, OTHER_PASSWORD, PASSWORD, get_outcome, get_wrong_code
-
-
-async def count_rows(runtime, model):
-    async with runtime.begin() as uow:
-        return await uow.session.scalar(select(func.count()).select_from(model))
+from tests.support.accounts import EMAIL, OTHER_PASSWORD, PASSWORD, get_wrong_code
+from tests.support.database import count_rows
+from tests.support.problems import get_status_and_code
 
 
 async def test_verified_signup_creates_an_owner_who_needs_onboarding(accounts):
@@ -88,7 +85,7 @@ async def test_signing_in_after_a_signup_does_not_reveal_an_existing_account(acc
 
     await accounts.sign_up(password=OTHER_PASSWORD)
 
-    assert get_outcome(await accounts.log_in(OTHER_PASSWORD)) == (403, "email_not_verified")
+    assert get_status_and_code(await accounts.log_in(OTHER_PASSWORD)) == (403, "email_not_verified")
 
 
 async def test_second_signup_does_not_take_over_an_unverified_one(accounts):
@@ -108,7 +105,7 @@ async def test_signup_id_refuses_the_code_of_another_signup(accounts):
 
     response = await accounts.verify_email(await accounts.read_code(), signupId=signup_id)
 
-    assert get_outcome(response) == (422, "invalid_code")
+    assert get_status_and_code(response) == (422, "invalid_code")
 
 
 async def test_concurrent_verifications_of_one_address_create_one_partner(accounts, runtime):
@@ -128,7 +125,7 @@ async def test_code_works_once(accounts):
 
     response = await accounts.verify_email(await accounts.read_code())
 
-    assert get_outcome(response) == (422, "invalid_code")
+    assert get_status_and_code(response) == (422, "invalid_code")
 
 
 async def test_code_expires_after_15_minutes(accounts, clock):

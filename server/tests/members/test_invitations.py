@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.accounts import EMAIL, get_outcome
+from tests.support.accounts import EMAIL
+from tests.support.problems import get_status_and_code
 
 
 async def invite_member(business, email=EMAIL, role="dispatcher"):
@@ -37,7 +38,7 @@ async def test_invitation_expires_after_seven_days(accounts, invitee, clock):
 
     response = await accounts.accept_invitation(await accounts.read_code())
 
-    assert get_outcome(response) == (422, "invalid_code")
+    assert get_status_and_code(response) == (422, "invalid_code")
 
 
 async def test_resend_renews_an_expired_invitation(accounts, business, invitee, clock):
@@ -53,7 +54,7 @@ async def test_accepted_invitation_cannot_be_resent(accounts, business, invitee)
 
     response = await business.owner.post(f"/members/{invitee['id']}/resend-invitation")
 
-    assert get_outcome(response) == (409, "invitation_accepted")
+    assert get_status_and_code(response) == (409, "invitation_accepted")
 
 
 async def test_sixth_invitation_of_one_address_in_an_hour_is_throttled(business, invitee):
@@ -69,11 +70,14 @@ async def test_cancelled_invitation_cannot_be_accepted(accounts, business, invit
 
     response = await accounts.accept_invitation(await accounts.read_code())
 
-    assert get_outcome(response) == (422, "invalid_code")
+    assert get_status_and_code(response) == (422, "invalid_code")
 
 
 async def test_address_on_the_team_cannot_be_invited_again(business, invitee):
-    assert get_outcome(await invite_member(business, EMAIL.upper())) == (409, "already_member")
+    assert get_status_and_code(await invite_member(business, EMAIL.upper())) == (
+        409,
+        "already_member",
+    )
 
 
 async def test_inviting_does_not_reveal_an_account_elsewhere(accounts, business):
@@ -88,7 +92,7 @@ async def test_address_with_a_login_cannot_join_a_second_business(accounts, busi
 
     response = await accounts.accept_invitation(await accounts.read_code())
 
-    assert get_outcome(response) == (409, "email_in_use")
+    assert get_status_and_code(response) == (409, "email_in_use")
 
 
 async def test_code_selects_the_inviting_business(accounts, invitee, other_business):

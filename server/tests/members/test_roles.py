@@ -2,7 +2,7 @@ import asyncio
 
 import pytest
 
-from tests.support.accounts import get_outcome
+from tests.support.problems import get_status_and_code
 
 
 def get_member_path(business, role):
@@ -44,13 +44,13 @@ async def test_last_owner_cannot_be_demoted(business):
 
     response = await business.owner.patch(path, json={"role": "viewer"})
 
-    assert get_outcome(response) == (409, "last_owner")
+    assert get_status_and_code(response) == (409, "last_owner")
 
 
 async def test_last_owner_cannot_be_removed(business):
     response = await business.owner.delete(get_member_path(business, "owner"))
 
-    assert get_outcome(response) == (409, "last_owner")
+    assert get_status_and_code(response) == (409, "last_owner")
 
 
 async def test_invited_owner_does_not_count_as_an_owner(business):
@@ -58,7 +58,7 @@ async def test_invited_owner_does_not_count_as_an_owner(business):
 
     response = await business.owner.delete(get_member_path(business, "owner"))
 
-    assert get_outcome(response) == (409, "last_owner")
+    assert get_status_and_code(response) == (409, "last_owner")
 
 
 async def test_of_two_owners_who_step_down_at_once_one_stays(business, second_owner):

@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.accounts import get_outcome
+from tests.support.billing import change_plan, close_open_invoices, finish_platform_delivery
+from tests.support.problems import get_status_and_code
 
 
 async def delete_business(business, confirmation="Test Kitchen"):
@@ -39,14 +40,47 @@ async def test_active_delivery_blocks_deletion(business):
 
     response = await delete_business(business)
 
-    assert get_outcome(response) == (409, "active_deliveries")
+    assert get_status_and_code(response) == (409, "active_deliveries")
     assert response.json()["activeCount"] == 1
+
+
+async def test_sandbox_delivery_does_not_block_deletion(business, test_key_client):
+    await test_key_client.post("/deliveries", json=business.build_delivery_body())
+
+    assert (await delete_business(business)).status_code == 204
+
+
+async def test_uninvoiced_fee_blocks_deletion(business, runtime):
+    await finish_platform_delivery(runtime, business)
+
+    assert get_status_and_code(await delete_business(business)) == (409, "uninvoiced_fees")
+
+
+async def test_open_invoice_blocks_deletion_until_it_is_paid(business, runtime):
+    await change_plan(business, "growth")
+
+    refusal = await delete_business(business)
+    await close_open_invoices(runtime)
+
+    assert get_status_and_code(refusal) == (409, "unpaid_invoices")
+    assert (await delete_business(business)).status_code == 204
+
+
+async def test_cash_held_by_a_courier_blocks_deletion(business, runtime):
+    await finish_platform_delivery(runtime, business, codAmount="19.99")
+    await business.owner.post("/billing/invoices")
+    await close_open_invoices(runtime)
+
+    assert get_status_and_code(await delete_business(business)) == (409, "courier_cash_unsettled")
 
 
 async def test_check_reports_the_refusal_in_advance(business):
     await business.create_delivery()
 
-    assert get_outcome(await business.owner.get("/partner/deletion")) == (409, "active_deliveries")
+    assert get_status_and_code(await business.owner.get("/partner/deletion")) == (
+        409,
+        "active_deliveries",
+    )
 
 
 async def test_address_can_sign_up_again_after_deletion(accounts):

@@ -61,3 +61,13 @@ async def test_audit_entry_holds_only_the_changed_fields(business):
     entry = (await business.owner.get("/audit")).json()["items"][0]
 
     assert (entry["before"], entry["after"]) == ({"defaultMode": "self"}, {"defaultMode": "hybrid"})
+
+
+async def test_new_time_zone_moves_a_delivery_to_its_new_local_day(business):
+    # Created on 10 March at 15:00 UTC, which is 11 March in Sydney.
+    await business.create_delivery()
+
+    await business.owner.patch("/partner", json={"timeZone": "Australia/Sydney"})
+
+    analytics = (await business.owner.get("/analytics?from=2027-03-11&to=2027-03-17")).json()
+    assert analytics["totalCount"] == 1

@@ -26,11 +26,6 @@ def get_wrong_code(code):
     return f"{(int(code) + 1) % 1_000_000:06d}"
 
 
-def get_outcome(response):
-    """Return the status and the problem's code."""
-    return response.status_code, response.json().get("code")
-
-
 @dataclass
 class Accounts:
     runtime: Runtime

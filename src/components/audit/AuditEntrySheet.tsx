@@ -52,7 +52,11 @@ export function AuditEntrySheet({ entry, onOpenDelivery, onClose }: AuditEntrySh
       title={getActionTitle(entry)}
       message={getTargetLabel(entry) ?? undefined}
       onClose={onClose}
-      footer={onOpenDelivery && <Button label="Open delivery" variant="secondary" onPress={onOpenDelivery} />}
+      footer={
+        onOpenDelivery && (
+          <Button label="Open delivery" variant="secondary" onPress={onOpenDelivery} />
+        )
+      }
     >
       <RowGroup>
         <DetailRow label="Who" value={entry.actor} />
@@ -66,7 +70,11 @@ export function AuditEntrySheet({ entry, onOpenDelivery, onClose }: AuditEntrySh
               isEdit ? (
                 <ChangeRow key={change.label} {...change} />
               ) : (
-                <DetailRow key={change.label} label={change.label} value={change.after ?? change.before} />
+                <DetailRow
+                  key={change.label}
+                  label={change.label}
+                  value={change.after ?? change.before}
+                />
               ),
             )}
           </RowGroup>
@@ -78,5 +86,11 @@ export function AuditEntrySheet({ entry, onOpenDelivery, onClose }: AuditEntrySh
 
 const styles = StyleSheet.create({
   change: { gap: spacing.sm, paddingVertical: spacing.md },
-  valueBox: { flex: 1, alignSelf: 'stretch', padding: spacing.sm, paddingHorizontal: spacing.md, borderRadius: radii.chip },
+  valueBox: {
+    flex: 1,
+    alignSelf: 'stretch',
+    padding: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.chip,
+  },
 });

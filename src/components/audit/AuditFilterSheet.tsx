@@ -4,7 +4,17 @@ import { StyleSheet } from 'react-native';
 
 import { useAuditActorsQuery } from '../../hooks/useAudit';
 import { radii, sizes } from '../../theme';
-import { Button, DateRangeInput, isRangeReversed, QueryView, Row, SelectField, Sheet, Skeleton, type DateRange } from '../shared';
+import {
+  Button,
+  DateRangeInput,
+  isRangeReversed,
+  QueryView,
+  Row,
+  SelectField,
+  Sheet,
+  Skeleton,
+  type DateRange,
+} from '../shared';
 
 export interface AuditFilters {
   /** Empty for anyone. */
@@ -31,7 +41,12 @@ export function AuditFilterSheet({ filters, onApply, onClose }: AuditFilterSheet
       onClose={onClose}
       footer={
         <Row>
-          <Button label="Reset" variant="neutral" onPress={() => onApply(EMPTY_AUDIT_FILTERS)} style={styles.reset} />
+          <Button
+            label="Reset"
+            variant="neutral"
+            onPress={() => onApply(EMPTY_AUDIT_FILTERS)}
+            style={styles.reset}
+          />
           <Button
             label="Show entries"
             isDisabled={isRangeReversed(range)}
@@ -41,18 +56,28 @@ export function AuditFilterSheet({ filters, onApply, onClose }: AuditFilterSheet
         </Row>
       }
     >
-      <QueryView query={actorsQuery} skeleton={<Skeleton height={sizes.control} radius={radii.input} />}>
+      <QueryView
+        query={actorsQuery}
+        skeleton={<Skeleton height={sizes.control} radius={radii.input} />}
+      >
         {actors => (
           <SelectField
             control={form.control}
             name="actor"
             label="Who"
             icon={User}
-            options={[{ value: '', label: 'Anyone' }, ...actors.map(actor => ({ value: actor, label: actor }))]}
+            options={[
+              { value: '', label: 'Anyone' },
+              ...actors.map(actor => ({ value: actor, label: actor })),
+            ]}
           />
         )}
       </QueryView>
-      <DateRangeInput label="When" value={range} onChange={value => form.setValue('range', value)} />
+      <DateRangeInput
+        label="When"
+        value={range}
+        onChange={value => form.setValue('range', value)}
+      />
     </Sheet>
   );
 }

@@ -4,11 +4,17 @@ import Package from 'lucide-react-native/icons/package';
 import Plug from 'lucide-react-native/icons/plug';
 import UserCog from 'lucide-react-native/icons/user-cog';
 
-import type { AuditCategory, AuditEntryResponse } from '../../services/api/generated/endpoints.schemas';
+import type {
+  AuditCategory,
+  AuditEntryResponse,
+} from '../../services/api/generated/endpoints.schemas';
 import type { Tone } from '../../theme';
 import { formatReference } from '../../utils/deliveryLabels';
 
-export const CATEGORY_APPEARANCES: Record<AuditCategory, { label: string; icon: LucideIcon; tone: Tone }> = {
+export const CATEGORY_APPEARANCES: Record<
+  AuditCategory,
+  { label: string; icon: LucideIcon; tone: Tone }
+> = {
   delivery: { label: 'Deliveries', icon: Package, tone: 'accent' },
   account: { label: 'Account', icon: UserCog, tone: 'info' },
   integration: { label: 'Integrations', icon: Plug, tone: 'violet' },
@@ -45,11 +51,19 @@ const ACTION_TITLES: Partial<Record<string, string>> = {
   'rider.shift_started': 'Shift started',
   'subscription.restored': 'Plan limits restored',
   'subscription.restricted': 'Plan limited until payment',
+  'store_connection.created': 'Store connected',
+  'store_connection.deleted': 'Store disconnected',
+  'webhook.redelivered': 'Webhook event sent again',
+  'webhook.replayed': 'Missed webhook events sent',
+  'webhook.tested': 'Test event sent',
 };
 
 /** Writes "webhook.secret_rotated" or "orderCount" as words, with a capital first letter. */
 export function formatIdentifier(identifier: string): string {
-  const words = identifier.replace(/([a-z])([A-Z])/g, '$1 $2').replace(/[._]/g, ' ').toLowerCase();
+  const words = identifier
+    .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .replace(/[._]/g, ' ')
+    .toLowerCase();
   return words.charAt(0).toUpperCase() + words.slice(1);
 }
 

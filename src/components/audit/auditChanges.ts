@@ -1,6 +1,14 @@
-import type { AuditEntryResponse, PartnerResponse } from '../../services/api/generated/endpoints.schemas';
+import type {
+  AuditEntryResponse,
+  PartnerResponse,
+} from '../../services/api/generated/endpoints.schemas';
 import { BUSINESS_TYPE_LABELS, ROLE_LABELS } from '../../utils/accountLabels';
-import { FAIL_REASON_LABELS, formatReference, MODE_LABELS, SIZE_LABELS } from '../../utils/deliveryLabels';
+import {
+  FAIL_REASON_LABELS,
+  formatReference,
+  MODE_LABELS,
+  SIZE_LABELS,
+} from '../../utils/deliveryLabels';
 import { formatMoney } from '../../utils/money';
 import { formatQuantity } from '../../utils/text';
 import { formatDate, formatLocalDate, formatTime } from '../../utils/time';
@@ -67,10 +75,16 @@ const FIELDS: Partial<Record<string, { label: string; format?: Formatter }>> = {
   timeZone: { label: 'Time zone', format: formatTimeZone },
   defaultMode: { label: 'Default mode', format: createLookup(MODE_LABELS) },
   autoAssignRiders: { label: 'Assign riders automatically', format: formatSwitch },
-  autoHandoffMinutes: { label: 'Automatic handoff', format: minutes => `After ${formatQuantity(Number(minutes), 'minute')}` },
+  autoHandoffMinutes: {
+    label: 'Automatic handoff',
+    format: minutes => `After ${formatQuantity(Number(minutes), 'minute')}`,
+  },
   requiresDeliveryPin: { label: 'Delivery PIN', format: formatSwitch },
   ...Object.fromEntries(
-    Object.entries(ALERT_KIND_LABELS).map(([kind, { title }]) => [kind, { label: title, format: formatSwitch }]),
+    Object.entries(ALERT_KIND_LABELS).map(([kind, { title }]) => [
+      kind,
+      { label: title, format: formatSwitch },
+    ]),
   ),
 
   env: { label: 'Environment', format: formatIdentifier },
@@ -107,7 +121,10 @@ function formatValue(name: string, value: unknown, settings: RegionalSettings): 
   return String(value);
 }
 
-export function listFieldChanges({ before, after }: AuditEntryResponse, settings: RegionalSettings): FieldChange[] {
+export function listFieldChanges(
+  { before, after }: AuditEntryResponse,
+  settings: RegionalSettings,
+): FieldChange[] {
   const names = new Set([...Object.keys(FIELDS), ...Object.keys({ ...before, ...after })]);
   return [...names]
     .map(name => ({

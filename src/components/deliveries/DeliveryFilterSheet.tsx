@@ -1,21 +1,18 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { useTimeZone } from '../../hooks/useSession';
 import {
   EMPTY_FILTERS,
   useDeliveryFiltersStore,
   type DeliveryFilters,
 } from '../../store/deliveryFilters.store';
 import { createOptions, MODE_LABELS, SOURCE_LABELS } from '../../utils/deliveryLabels';
-import { addLocalDays, getLocalDate } from '../../utils/time';
 import {
   Button,
-  DateInput,
-  FieldErrorText,
+  DateRangeInput,
   FieldFrame,
-  PillGroup,
+  isRangeReversed,
   Row,
   SegmentedControl,
   Sheet,
@@ -24,37 +21,9 @@ import {
 
 const MODE_OPTIONS = createOptions({ any: 'Any', ...MODE_LABELS });
 const SOURCE_OPTIONS = createOptions({ any: 'Any', ...SOURCE_LABELS });
-const DATE_OPTIONS = createOptions({
-  any: 'Any time',
-  today: 'Today',
-  yesterday: 'Yesterday',
-  week: 'Last 7 days',
-  custom: 'Custom',
-});
-
-type DatePreset = (typeof DATE_OPTIONS)[number]['value'];
-
-function getPresetRanges(today: string): Record<DatePreset, Pick<DeliveryFilters, 'from' | 'to'>> {
-  const yesterday = addLocalDays(today, -1);
-  const week = { from: addLocalDays(today, -6), to: today };
-  return {
-    any: { from: null, to: null },
-    today: { from: today, to: today },
-    yesterday: { from: yesterday, to: yesterday },
-    week,
-    custom: week,
-  };
-}
 
 export function DeliveryFilterSheet({ onClose }: { onClose: () => void }) {
-  const presetRanges = getPresetRanges(getLocalDate(Date.now(), useTimeZone()));
   const [draft, setDraft] = useState(useDeliveryFiltersStore.getState().filters);
-  const [datePreset, setDatePreset] = useState(
-    DATE_OPTIONS.find(
-      ({ value }) => presetRanges[value].from === draft.from && presetRanges[value].to === draft.to,
-    )?.value ?? 'custom',
-  );
-  const isRangeReversed = !!draft.from && !!draft.to && draft.from > draft.to;
 
   const updateDraft = (changes: Partial<DeliveryFilters>) => setDraft({ ...draft, ...changes });
   const applyFilters = (filters: DeliveryFilters) => {
@@ -76,7 +45,7 @@ export function DeliveryFilterSheet({ onClose }: { onClose: () => void }) {
           />
           <Button
             label="Show deliveries"
-            isDisabled={isRangeReversed}
+            isDisabled={isRangeReversed(draft)}
             onPress={() => applyFilters(draft)}
             style={styles.wideColumn}
           />
@@ -99,39 +68,7 @@ export function DeliveryFilterSheet({ onClose }: { onClose: () => void }) {
           onChange={source => updateDraft({ source: source === 'any' ? null : source })}
         />
       </FieldFrame>
-      <FieldFrame label="Created">
-        <PillGroup
-          wraps
-          accessibilityLabel="Created"
-          options={DATE_OPTIONS}
-          value={datePreset}
-          onChange={preset => {
-            setDatePreset(preset);
-            updateDraft(presetRanges[preset]);
-          }}
-        />
-      </FieldFrame>
-      {datePreset === 'custom' && (
-        <Row>
-          <View style={styles.column}>
-            <DateInput
-              label="From"
-              value={draft.from}
-              maximumDate={new Date()}
-              onChange={from => updateDraft({ from })}
-            />
-          </View>
-          <View style={styles.column}>
-            <DateInput
-              label="To"
-              value={draft.to}
-              maximumDate={new Date()}
-              onChange={to => updateDraft({ to })}
-            />
-          </View>
-        </Row>
-      )}
-      {isRangeReversed && <FieldErrorText message="The start date is after the end date." />}
+      <DateRangeInput label="Created" value={draft} onChange={updateDraft} />
       <SwitchRow
         title="Test deliveries"
         subtitle="Created with a test key. Never dispatched or billed."

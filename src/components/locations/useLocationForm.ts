@@ -17,7 +17,7 @@ const locationSchema = z
   .transform(({ address, ...fields }): LocationCreate => ({ ...fields, ...address }));
 
 export function useLocationForm(location?: LocationCreate) {
-  return useForm({
+  return useForm<z.input<typeof locationSchema>, unknown, LocationCreate>({
     resolver: zodResolver(locationSchema),
     defaultValues: {
       label: location?.label ?? '',

@@ -33,7 +33,10 @@ export function PortalLinkSheet({ rider, onClose }: PortalLinkSheetProps) {
         onClose={onClose}
       >
         {rider.hasPortalLink && (
-          <Notice tone="warning" message={`The link that ${firstName} has now will stop working.`} />
+          <Notice
+            tone="warning"
+            message={`The link that ${firstName} has now will stop working.`}
+          />
         )}
       </ConfirmSheet>
     );

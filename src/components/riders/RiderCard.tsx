@@ -18,7 +18,9 @@ function getShiftState(rider: RiderResponse): { label: string; tone: Tone } {
   if (!rider.active) {
     return { label: 'Inactive', tone: 'warning' };
   }
-  return rider.onShift ? { label: 'On shift', tone: 'success' } : { label: 'Off shift', tone: 'neutral' };
+  return rider.onShift
+    ? { label: 'On shift', tone: 'success' }
+    : { label: 'Off shift', tone: 'neutral' };
 }
 
 function describeLastSeen(rider: RiderResponse, now: number): string {

@@ -37,6 +37,11 @@ export function DeletionBlockerNotice({ code }: { code: string }) {
     return <Notice tone="warning" message="This business can’t be deleted right now." />;
   }
   return (
-    <Notice tone="warning" title={blocker.title} message={blocker.message} onPress={() => blocker.openNextStep(navigation)} />
+    <Notice
+      tone="warning"
+      title={blocker.title}
+      message={blocker.message}
+      onPress={() => blocker.openNextStep(navigation)}
+    />
   );
 }

@@ -16,7 +16,10 @@ interface RuleSwitchProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'ico
 const HANDOFF_OFF = 'off';
 const HANDOFF_OPTIONS = [
   { value: HANDOFF_OFF, label: 'Off' },
-  ...[2, 5, 10, 15, 20, 30].map(minutes => ({ value: String(minutes), label: `After ${minutes} minutes` })),
+  ...[2, 5, 10, 15, 20, 30].map(minutes => ({
+    value: String(minutes),
+    label: `After ${minutes} minutes`,
+  })),
 ];
 
 function RuleSwitch({ setting, ...rowProps }: RuleSwitchProps) {
@@ -43,7 +46,11 @@ function HandoffRow() {
       <ListRow
         icon={Timer}
         title="Automatic handoff"
-        subtitle={autoHandoffMinutes ? `After ${formatQuantity(autoHandoffMinutes, 'minute')} without a rider` : 'Off'}
+        subtitle={
+          autoHandoffMinutes
+            ? `After ${formatQuantity(autoHandoffMinutes, 'minute')} without a rider`
+            : 'Off'
+        }
         isDisabled={!useIsOnline()}
         onPress={() => setIsOpen(true)}
       />
@@ -53,7 +60,9 @@ function HandoffRow() {
           message="A hybrid delivery that still has no rider goes to a platform courier, at the platform fee."
           options={HANDOFF_OPTIONS}
           value={String(autoHandoffMinutes ?? HANDOFF_OFF)}
-          onChange={value => update.mutate({ autoHandoffMinutes: value === HANDOFF_OFF ? null : Number(value) })}
+          onChange={value =>
+            update.mutate({ autoHandoffMinutes: value === HANDOFF_OFF ? null : Number(value) })
+          }
           onClose={() => setIsOpen(false)}
         />
       )}

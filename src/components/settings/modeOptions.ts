@@ -6,7 +6,22 @@ import type { DeliveryMode } from '../../services/api/generated/endpoints.schema
 import type { Option } from '../shared';
 
 export const MODE_OPTIONS: readonly Option<DeliveryMode>[] = [
-  { value: 'self', label: 'My riders', description: 'Your own riders deliver, with no delivery fee.', icon: Bike },
-  { value: 'platform', label: 'Platform', description: 'Dropline’s couriers deliver, for a fee that you see first.', icon: Truck },
-  { value: 'hybrid', label: 'Hybrid', description: 'Your riders first. Hand over to a courier when they’re busy.', icon: Shuffle },
+  {
+    value: 'self',
+    label: 'My riders',
+    description: 'Your own riders deliver, with no delivery fee.',
+    icon: Bike,
+  },
+  {
+    value: 'platform',
+    label: 'Platform',
+    description: 'Dropline’s couriers deliver, for a fee that you see first.',
+    icon: Truck,
+  },
+  {
+    value: 'hybrid',
+    label: 'Hybrid',
+    description: 'Your riders first. Hand over to a courier when they’re busy.',
+    icon: Shuffle,
+  },
 ];

@@ -19,7 +19,11 @@ export function MemberCard({ member, onPress }: MemberCardProps) {
   const isSelf = useSession().member.id === member.id;
   const isInvited = member.status === 'invited';
   const displayName = member.name || member.email;
-  const details = joinParts(isSelf && 'You', member.name && member.email, isInvited && 'Invitation pending');
+  const details = joinParts(
+    isSelf && 'You',
+    member.name && member.email,
+    isInvited && 'Invitation pending',
+  );
 
   return (
     <Card onPress={onPress}>
@@ -34,7 +38,12 @@ export function MemberCard({ member, onPress }: MemberCardProps) {
             {displayName}
           </AppText>
           {!!details && (
-            <AppText variant="caption" isMuted color={isInvited ? tones.warning.foreground : undefined} numberOfLines={1}>
+            <AppText
+              variant="caption"
+              isMuted
+              color={isInvited ? tones.warning.foreground : undefined}
+              numberOfLines={1}
+            >
               {details}
             </AppText>
           )}

@@ -82,7 +82,12 @@ export function MemberMenuSheet({ member, onOpenSheet, onClose }: MemberMenuShee
     });
   }
   return (
-    <MenuSheet title={member.name || member.email} message={member.name && member.email} items={items} onClose={onClose} />
+    <MenuSheet
+      title={member.name || member.email}
+      message={member.name && member.email}
+      items={items}
+      onClose={onClose}
+    />
   );
 }
 
@@ -102,7 +107,9 @@ export function ChangeRoleSheet({ member, onClose }: MemberSheetProps) {
   return (
     <ConfirmSheet
       title={member.name || member.email}
-      message={isSelf ? 'Only another owner can make you an owner again.' : 'The new role applies at once.'}
+      message={
+        isSelf ? 'Only another owner can make you an owner again.' : 'The new role applies at once.'
+      }
       confirmLabel="Save role"
       isConfirmDisabled={!form.formState.isDirty}
       isLoading={roleChange.isPending}

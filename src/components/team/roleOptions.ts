@@ -7,7 +7,22 @@ import { ROLE_LABELS } from '../../utils/accountLabels';
 import type { Option } from '../shared';
 
 export const ROLE_OPTIONS: readonly Option<Role>[] = [
-  { value: 'viewer', label: ROLE_LABELS.viewer, description: 'Sees deliveries, tracking and analytics.', icon: Eye },
-  { value: 'dispatcher', label: ROLE_LABELS.dispatcher, description: 'Also runs deliveries, riders, locations and cash.', icon: Headset },
-  { value: 'owner', label: ROLE_LABELS.owner, description: 'Everything, including billing, the team and API keys.', icon: Crown },
+  {
+    value: 'viewer',
+    label: ROLE_LABELS.viewer,
+    description: 'Sees deliveries, tracking and analytics.',
+    icon: Eye,
+  },
+  {
+    value: 'dispatcher',
+    label: ROLE_LABELS.dispatcher,
+    description: 'Also runs deliveries, riders, locations and cash.',
+    icon: Headset,
+  },
+  {
+    value: 'owner',
+    label: ROLE_LABELS.owner,
+    description: 'Everything, including billing, the team and API keys.',
+    icon: Crown,
+  },
 ];

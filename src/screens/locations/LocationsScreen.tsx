@@ -6,7 +6,15 @@ import { useState } from 'react';
 
 import { DeleteLocationSheet } from '../../components/locations/DeleteLocationSheet';
 import { LocationCard } from '../../components/locations/LocationCard';
-import { Button, EmptyState, Fab, MenuSheet, QueryList, Screen, TopBar } from '../../components/shared';
+import {
+  Button,
+  EmptyState,
+  Fab,
+  MenuSheet,
+  QueryList,
+  Screen,
+  TopBar,
+} from '../../components/shared';
 import { useLocationsQuery } from '../../hooks/useLocations';
 import { useHasPermission } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/hooks';
@@ -49,7 +57,9 @@ export function LocationsScreen() {
                 : 'An owner or a dispatcher can add the first one.'
             }
           >
-            {canWrite && <Button label="Add location" icon={Plus} requiresNetwork onPress={addLocation} />}
+            {canWrite && (
+              <Button label="Add location" icon={Plus} requiresNetwork onPress={addLocation} />
+            )}
           </EmptyState>
         }
       />
@@ -76,7 +86,9 @@ export function LocationsScreen() {
           ]}
         />
       )}
-      {sheet?.kind === 'delete' && <DeleteLocationSheet location={sheet.location} onClose={closeSheet} />}
+      {sheet?.kind === 'delete' && (
+        <DeleteLocationSheet location={sheet.location} onClose={closeSheet} />
+      )}
     </Screen>
   );
 }

@@ -11,7 +11,9 @@ export function BusinessSetupScreen() {
   const { partner } = useSession();
   const { signOut } = useSessionActions();
   const form = useLocationForm();
-  const submitForm = form.handleSubmit(location => navigation.navigate('DeliverySetup', { location }));
+  const submitForm = form.handleSubmit(location =>
+    navigation.navigate('DeliverySetup', { location }),
+  );
 
   return (
     <ScrollScreen
@@ -19,7 +21,9 @@ export function BusinessSetupScreen() {
       header={
         <TopBar
           title={partner.name}
-          actions={<Button variant="text" size="small" label="Sign out" onPress={() => void signOut()} />}
+          actions={
+            <Button variant="text" size="small" label="Sign out" onPress={() => void signOut()} />
+          }
         />
       }
       footer={<Button label="Continue" onPress={() => void submitForm()} />}

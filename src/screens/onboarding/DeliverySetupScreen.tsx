@@ -4,7 +4,14 @@ import { StepHeading } from '../../components/auth/StepHeading';
 import { StartingPlanCard } from '../../components/onboarding/StartingPlanCard';
 import { SetupProgress } from '../../components/onboarding/SetupProgress';
 import { MODE_OPTIONS } from '../../components/settings/modeOptions';
-import { Button, FormError, OfflineBanner, RadioListField, ScrollScreen, TopBar } from '../../components/shared';
+import {
+  Button,
+  FormError,
+  OfflineBanner,
+  RadioListField,
+  ScrollScreen,
+  TopBar,
+} from '../../components/shared';
 import { useSaveLocationMutation } from '../../hooks/useLocations';
 import { useUpdatePartnerMutation } from '../../hooks/usePartner';
 import { useSession } from '../../hooks/useSession';
@@ -45,8 +52,16 @@ export function DeliverySetupScreen() {
     >
       <OfflineBanner />
       <SetupProgress step={2} />
-      <StepHeading title="Who usually delivers?" message="You can choose differently for each delivery." />
-      <RadioListField control={form.control} name="defaultMode" label="Default delivery mode" options={MODE_OPTIONS} />
+      <StepHeading
+        title="Who usually delivers?"
+        message="You can choose differently for each delivery."
+      />
+      <RadioListField
+        control={form.control}
+        name="defaultMode"
+        label="Default delivery mode"
+        options={MODE_OPTIONS}
+      />
       <StartingPlanCard />
     </ScrollScreen>
   );

@@ -22,7 +22,11 @@ export function RiderFormScreen() {
   const saveRider = useSaveRiderMutation(rider?.id);
   const form = useForm({
     resolver: zodResolver(riderSchema),
-    defaultValues: { name: rider?.name ?? '', phone: rider?.phone ?? '', active: rider?.active ?? true },
+    defaultValues: {
+      name: rider?.name ?? '',
+      phone: rider?.phone ?? '',
+      active: rider?.active ?? true,
+    },
   });
   const submitForm = useSubmit(form, async values => {
     await saveRider.mutateAsync(values);

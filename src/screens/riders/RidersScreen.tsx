@@ -12,7 +12,16 @@ import {
   RiderMenuSheet,
   type RiderSheetKind,
 } from '../../components/riders/riderSheets';
-import { AppText, Button, EmptyState, Fab, IconButton, QueryList, Screen, TabTitle } from '../../components/shared';
+import {
+  AppText,
+  Button,
+  EmptyState,
+  Fab,
+  IconButton,
+  QueryList,
+  Screen,
+  TabTitle,
+} from '../../components/shared';
 import { useRidersQuery } from '../../hooks/useRiders';
 import { useHasPermission } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/hooks';
@@ -52,7 +61,11 @@ export function RidersScreen() {
   const addRider = () => navigation.navigate('RiderForm');
 
   const cashButton = canManageCash && (
-    <IconButton icon={Banknote} accessibilityLabel="Cash" onPress={() => navigation.navigate('Cash')} />
+    <IconButton
+      icon={Banknote}
+      accessibilityLabel="Cash"
+      onPress={() => navigation.navigate('Cash')}
+    />
   );
 
   return (
@@ -76,7 +89,9 @@ export function RidersScreen() {
                 : 'An owner or a dispatcher can add the first one.'
             }
           >
-            {canWrite && <Button label="Add rider" icon={Plus} requiresNetwork onPress={addRider} />}
+            {canWrite && (
+              <Button label="Add rider" icon={Plus} requiresNetwork onPress={addRider} />
+            )}
           </EmptyState>
         }
       />

@@ -6,7 +6,13 @@ import { z } from 'zod';
 
 import { businessNameSchema } from '../../components/auth/authSchemas';
 import { MODE_OPTIONS } from '../../components/settings/modeOptions';
-import { FormFallback, FormScreen, RadioListField, SelectField, TextField } from '../../components/shared';
+import {
+  FormFallback,
+  FormScreen,
+  RadioListField,
+  SelectField,
+  TextField,
+} from '../../components/shared';
 import { useUpdatePartnerMutation } from '../../hooks/usePartner';
 import { useRegionsQuery } from '../../hooks/useRegions';
 import { useSession } from '../../hooks/useSession';
@@ -29,7 +35,10 @@ export function BusinessFormScreen() {
   const { name, timeZone, defaultMode, country } = useSession().partner;
   const regionsQuery = useRegionsQuery();
   const updatePartner = useUpdatePartnerMutation({ hasInlineError: true });
-  const form = useForm({ resolver: zodResolver(businessSchema), defaultValues: { name, timeZone, defaultMode } });
+  const form = useForm({
+    resolver: zodResolver(businessSchema),
+    defaultValues: { name, timeZone, defaultMode },
+  });
   const submitForm = useSubmit(form, async values => {
     await updatePartner.mutateAsync(values);
     showToast('Business saved');
@@ -39,11 +48,17 @@ export function BusinessFormScreen() {
   if (!regionsQuery.data) {
     return <FormFallback title={TITLE} query={regionsQuery} fieldCount={3} />;
   }
-  const countryTimeZones = regionsQuery.data.countries.find(({ code }) => code === country)?.timeZones ?? [];
+  const countryTimeZones =
+    regionsQuery.data.countries.find(({ code }) => code === country)?.timeZones ?? [];
   const timeZones = [...new Set([timeZone, getDeviceTimeZone(), ...countryTimeZones])];
 
   return (
-    <FormScreen title={TITLE} control={form.control} submitLabel="Save business" onSubmit={submitForm}>
+    <FormScreen
+      title={TITLE}
+      control={form.control}
+      submitLabel="Save business"
+      onSubmit={submitForm}
+    >
       <TextField
         control={form.control}
         name="name"
@@ -62,7 +77,12 @@ export function BusinessFormScreen() {
         icon={Clock}
         options={timeZones.map(value => ({ value, label: formatTimeZone(value) }))}
       />
-      <RadioListField control={form.control} name="defaultMode" label="Default delivery mode" options={MODE_OPTIONS} />
+      <RadioListField
+        control={form.control}
+        name="defaultMode"
+        label="Default delivery mode"
+        options={MODE_OPTIONS}
+      />
     </FormScreen>
   );
 }

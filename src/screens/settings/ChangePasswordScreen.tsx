@@ -2,14 +2,21 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { NEW_PASSWORD_HINT, newPasswordSchema, passwordSchema } from '../../components/auth/authSchemas';
+import {
+  NEW_PASSWORD_HINT,
+  newPasswordSchema,
+  passwordSchema,
+} from '../../components/auth/authSchemas';
 import { FormScreen, Notice, PasswordField } from '../../components/shared';
 import { AUTH_MESSAGES, useChangePasswordMutation } from '../../hooks/useAuth';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useAppNavigation } from '../../navigation/hooks';
 import { showToast } from '../../utils/toast';
 
-const passwordChangeSchema = z.object({ currentPassword: passwordSchema, newPassword: newPasswordSchema });
+const passwordChangeSchema = z.object({
+  currentPassword: passwordSchema,
+  newPassword: newPasswordSchema,
+});
 
 export function ChangePasswordScreen() {
   const navigation = useAppNavigation();
@@ -29,7 +36,12 @@ export function ChangePasswordScreen() {
   );
 
   return (
-    <FormScreen title="Change password" control={form.control} submitLabel="Save password" onSubmit={submitForm}>
+    <FormScreen
+      title="Change password"
+      control={form.control}
+      submitLabel="Save password"
+      onSubmit={submitForm}
+    >
       <PasswordField
         control={form.control}
         name="currentPassword"

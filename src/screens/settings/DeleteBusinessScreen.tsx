@@ -5,7 +5,17 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { StepHeading } from '../../components/auth/StepHeading';
 import { DeletionBlockerNotice } from '../../components/settings/DeletionBlockerNotice';
-import { Button, FormError, ListRow, QueryView, RowGroup, ScrollScreen, Skeleton, TextField, TopBar } from '../../components/shared';
+import {
+  Button,
+  FormError,
+  ListRow,
+  QueryView,
+  RowGroup,
+  ScrollScreen,
+  Skeleton,
+  TextField,
+  TopBar,
+} from '../../components/shared';
 import { useDeletePartnerMutation, useDeletionBlockerQuery } from '../../hooks/usePartner';
 import { useSession } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';
@@ -20,7 +30,8 @@ export function DeleteBusinessScreen() {
   const blockerQuery = useDeletionBlockerQuery();
   const deletion = useDeletePartnerMutation();
   const form = useForm({ defaultValues: { confirmation: '' } });
-  const isConfirmed = useWatch({ control: form.control, name: 'confirmation' }).trim() === partner.name;
+  const isConfirmed =
+    useWatch({ control: form.control, name: 'confirmation' }).trim() === partner.name;
 
   const submitForm = useSubmit(
     form,
@@ -58,11 +69,29 @@ export function DeleteBusinessScreen() {
     >
       <StepHeading title={`Delete ${partner.name}?`} message="This can’t be undone." />
       <RowGroup>
-        <ListRow icon={Package} tone="danger" title="All data is erased" subtitle="Deliveries, photos, riders, invoices and the audit log" />
-        <ListRow icon={Users} tone="danger" title="Everyone is signed out" subtitle="Your login and your team’s are deleted" />
-        <ListRow icon={KeyRound} tone="danger" title="Integrations stop" subtitle="API keys, webhooks, rider and tracking links" />
+        <ListRow
+          icon={Package}
+          tone="danger"
+          title="All data is erased"
+          subtitle="Deliveries, photos, riders, invoices and the audit log"
+        />
+        <ListRow
+          icon={Users}
+          tone="danger"
+          title="Everyone is signed out"
+          subtitle="Your login and your team’s are deleted"
+        />
+        <ListRow
+          icon={KeyRound}
+          tone="danger"
+          title="Integrations stop"
+          subtitle="API keys, webhooks, rider and tracking links"
+        />
       </RowGroup>
-      <QueryView query={blockerQuery} skeleton={<Skeleton height={sizes.control} radius={radii.input} />}>
+      <QueryView
+        query={blockerQuery}
+        skeleton={<Skeleton height={sizes.control} radius={radii.input} />}
+      >
         {blocker =>
           blocker ? (
             <DeletionBlockerNotice code={blocker.code} />

@@ -31,7 +31,12 @@ export function InviteMemberScreen() {
   );
 
   return (
-    <FormScreen title="Invite member" control={form.control} submitLabel="Send invitation" onSubmit={submitForm}>
+    <FormScreen
+      title="Invite member"
+      control={form.control}
+      submitLabel="Send invitation"
+      onSubmit={submitForm}
+    >
       <EmailField
         control={form.control}
         name="email"

@@ -1,8 +1,19 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 
 import { ALERT_KIND_LABELS } from '../../components/settings/alertKindLabels';
-import { AppText, EmptyState, QueryView, RowGroup, ScrollScreen, SwitchRow, TopBar } from '../../components/shared';
-import { useAlertPreferencesQuery, useSetAlertEnabledMutation } from '../../hooks/useAlertPreferences';
+import {
+  AppText,
+  EmptyState,
+  QueryView,
+  RowGroup,
+  ScrollScreen,
+  SwitchRow,
+  TopBar,
+} from '../../components/shared';
+import {
+  useAlertPreferencesQuery,
+  useSetAlertEnabledMutation,
+} from '../../hooks/useAlertPreferences';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { AlertPreference } from '../../services/api/generated/endpoints.schemas';
 
@@ -26,7 +37,9 @@ export function NotificationSettingsScreen() {
         {preferences =>
           preferences.length > 0 ? (
             <>
-              <AppText isMuted>Choose what you’re alerted about. This changes nothing for your team.</AppText>
+              <AppText isMuted>
+                Choose what you’re alerted about. This changes nothing for your team.
+              </AppText>
               <RowGroup>
                 {preferences.map(preference => (
                   <PreferenceSwitch key={preference.kind} {...preference} />

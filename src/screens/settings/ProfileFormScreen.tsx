@@ -18,7 +18,10 @@ export function ProfileFormScreen() {
   const navigation = useAppNavigation();
   const { member } = useSession();
   const updateProfile = useUpdateProfileMutation();
-  const form = useForm({ resolver: zodResolver(profileSchema), defaultValues: { name: member.name } });
+  const form = useForm({
+    resolver: zodResolver(profileSchema),
+    defaultValues: { name: member.name },
+  });
   const submitForm = useSubmit(form, async values => {
     await updateProfile.mutateAsync(values);
     showToast('Profile saved');
@@ -26,7 +29,12 @@ export function ProfileFormScreen() {
   });
 
   return (
-    <FormScreen title="Profile" control={form.control} submitLabel="Save profile" onSubmit={submitForm}>
+    <FormScreen
+      title="Profile"
+      control={form.control}
+      submitLabel="Save profile"
+      onSubmit={submitForm}
+    >
       <TextField
         control={form.control}
         name="name"

@@ -7,7 +7,16 @@ import { useState } from 'react';
 
 import { DeliveryRules } from '../../components/settings/DeliveryRules';
 import { MODE_OPTIONS } from '../../components/settings/modeOptions';
-import { Avatar, ConfirmSheet, ListRow, OfflineBanner, RowGroup, ScrollScreen, SectionTitle, TopBar } from '../../components/shared';
+import {
+  Avatar,
+  ConfirmSheet,
+  ListRow,
+  OfflineBanner,
+  RowGroup,
+  ScrollScreen,
+  SectionTitle,
+  TopBar,
+} from '../../components/shared';
 import { useHasPermission, useSession, useSessionActions } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/hooks';
 import { joinParts } from '../../utils/text';
@@ -31,8 +40,16 @@ export function SettingsScreen() {
           subtitle={member.email}
           onPress={() => navigation.navigate('ProfileForm')}
         />
-        <ListRow icon={Lock} title="Change password" onPress={() => navigation.navigate('ChangePassword')} />
-        <ListRow icon={Bell} title="Notifications" onPress={() => navigation.navigate('NotificationSettings')} />
+        <ListRow
+          icon={Lock}
+          title="Change password"
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
+        <ListRow
+          icon={Bell}
+          title="Notifications"
+          onPress={() => navigation.navigate('NotificationSettings')}
+        />
       </RowGroup>
       {canManageBusiness && (
         <>
@@ -41,7 +58,11 @@ export function SettingsScreen() {
             <ListRow
               icon={Store}
               title={partner.name}
-              subtitle={joinParts(defaultMode?.label, `${formatTimeZone(partner.timeZone)} time`, partner.currency)}
+              subtitle={joinParts(
+                defaultMode?.label,
+                `${formatTimeZone(partner.timeZone)} time`,
+                partner.currency,
+              )}
               onPress={() => navigation.navigate('BusinessForm')}
             />
           </RowGroup>
@@ -50,9 +71,20 @@ export function SettingsScreen() {
         </>
       )}
       <RowGroup>
-        <ListRow icon={LogOut} tone="neutral" title="Sign out" trailing={null} onPress={() => setIsConfirmingSignOut(true)} />
+        <ListRow
+          icon={LogOut}
+          tone="neutral"
+          title="Sign out"
+          trailing={null}
+          onPress={() => setIsConfirmingSignOut(true)}
+        />
         {canManageBusiness && (
-          <ListRow icon={Trash} tone="danger" title="Delete business" onPress={() => navigation.navigate('DeleteBusiness')} />
+          <ListRow
+            icon={Trash}
+            tone="danger"
+            title="Delete business"
+            onPress={() => navigation.navigate('DeleteBusiness')}
+          />
         )}
       </RowGroup>
       {isConfirmingSignOut && (

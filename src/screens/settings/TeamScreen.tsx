@@ -18,14 +18,21 @@ const SHEETS = { menu: MemberMenuSheet, role: ChangeRoleSheet, remove: RemoveMem
 export function TeamScreen() {
   const navigation = useAppNavigation();
   const query = useMembersQuery();
-  const [sheet, setSheet] = useState<{ kind: MemberSheetKind; member: MemberResponse } | null>(null);
+  const [sheet, setSheet] = useState<{ kind: MemberSheetKind; member: MemberResponse } | null>(
+    null,
+  );
   const OpenSheet = sheet && SHEETS[sheet.kind];
 
   return (
     <Screen
       header={<TopBar title="Team" />}
       footer={
-        <Button label="Invite member" icon={UserPlus} requiresNetwork onPress={() => navigation.navigate('InviteMember')} />
+        <Button
+          label="Invite member"
+          icon={UserPlus}
+          requiresNetwork
+          onPress={() => navigation.navigate('InviteMember')}
+        />
       }
     >
       <QueryList

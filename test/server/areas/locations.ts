@@ -1,4 +1,7 @@
-import type { LocationCreate, LocationResponse } from '../../../src/services/api/generated/endpoints.schemas';
+import type {
+  LocationCreate,
+  LocationResponse,
+} from '../../../src/services/api/generated/endpoints.schemas';
 import { createPage, type Routes, type StandInRequest } from '../routing';
 
 export function buildLocation(fields: Partial<LocationResponse> = {}): LocationResponse {

@@ -1,7 +1,14 @@
-import type { PortalLink, RiderCreate, RiderResponse } from '../../../src/services/api/generated/endpoints.schemas';
+import type {
+  PortalLink,
+  RiderCreate,
+  RiderResponse,
+} from '../../../src/services/api/generated/endpoints.schemas';
 import { createPage, type Routes, type StandInRequest } from '../routing';
 
-export const PORTAL_LINK: PortalLink = { url: 'https://dropline.test/portal#token-1', token: 'token-1' };
+export const PORTAL_LINK: PortalLink = {
+  url: 'https://dropline.test/portal#token-1',
+  token: 'token-1',
+};
 
 export function buildRider(fields: Partial<RiderResponse> = {}): RiderResponse {
   return {
@@ -29,7 +36,8 @@ export class RidersArea {
       this.items.push(rider);
       return rider;
     },
-    'PATCH /riders/:riderId': ({ params, body }: StandInRequest<RiderCreate>) => this.updateRider(params.riderId, body),
+    'PATCH /riders/:riderId': ({ params, body }: StandInRequest<RiderCreate>) =>
+      this.updateRider(params.riderId, body),
     'DELETE /riders/:riderId': ({ params }) => {
       this.items = this.items.filter(rider => rider.id !== params.riderId);
     },

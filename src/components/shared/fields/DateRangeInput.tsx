@@ -49,7 +49,8 @@ export function isRangeReversed({ from, to }: DateRange): boolean {
 export function DateRangeInput({ label, value: { from, to }, onChange }: DateRangeInputProps) {
   const ranges = getPresetRanges(getLocalDate(Date.now(), useTimeZone()));
   const [preset, setPreset] = useState<Preset>(
-    PRESET_OPTIONS.find(({ value }) => ranges[value].from === from && ranges[value].to === to)?.value ?? 'custom',
+    PRESET_OPTIONS.find(({ value }) => ranges[value].from === from && ranges[value].to === to)
+      ?.value ?? 'custom',
   );
 
   return (
@@ -69,14 +70,26 @@ export function DateRangeInput({ label, value: { from, to }, onChange }: DateRan
       {preset === 'custom' && (
         <Row>
           <View style={styles.column}>
-            <DateInput label="From" value={from} maximumDate={new Date()} onChange={date => onChange({ from: date, to })} />
+            <DateInput
+              label="From"
+              value={from}
+              maximumDate={new Date()}
+              onChange={date => onChange({ from: date, to })}
+            />
           </View>
           <View style={styles.column}>
-            <DateInput label="To" value={to} maximumDate={new Date()} onChange={date => onChange({ from, to: date })} />
+            <DateInput
+              label="To"
+              value={to}
+              maximumDate={new Date()}
+              onChange={date => onChange({ from, to: date })}
+            />
           </View>
         </Row>
       )}
-      {isRangeReversed({ from, to }) && <FieldErrorText message="The start date is after the end date." />}
+      {isRangeReversed({ from, to }) && (
+        <FieldErrorText message="The start date is after the end date." />
+      )}
     </>
   );
 }

@@ -10,7 +10,10 @@ import type { Option } from '../option.types';
 import type { FieldProps } from './field.types';
 import { FieldFrame } from './FieldFrame';
 
-interface RadioListFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
+interface RadioListFieldProps<Values extends FieldValues, Output> extends FieldProps<
+  Values,
+  Output
+> {
   options: readonly Option<string>[];
 }
 
