@@ -1,0 +1,77 @@
+import type {
+  CourierPosition,
+  DeliveryResponse,
+  RiderResponse,
+} from '../services/api/generated/endpoints.schemas';
+import type { DeliveryFeed } from '../services/query/deliveryFeed';
+import type { Coordinates } from '../services/map.types';
+import { getAssigneeName } from './deliveryTiming';
+import { formatRelativeTime } from './time';
+
+/** An own rider who is on shift or has stops, or a platform courier with one of our deliveries. */
+export interface Assignee {
+  id: string;
+  name: string;
+  /** Null for a platform courier. */
+  phone: string | null;
+  position: Pick<CourierPosition, 'lat' | 'lng' | 'seenAt'> | undefined;
+  deliveries: DeliveryResponse[];
+}
+
+/** The API gives a partner no id for a courier, so the name stands in. */
+export function getAssigneeId({ riderId, courierName }: DeliveryResponse): string | null {
+  return riderId ?? (courierName && `courier:${courierName}`);
+}
+
+function getRiderPosition({ lastLat, lastLng, lastSeenAt }: RiderResponse): Assignee['position'] {
+  return lastLat !== null && lastLng !== null && lastSeenAt !== null
+    ? { lat: lastLat, lng: lastLng, seenAt: lastSeenAt }
+    : undefined;
+}
+
+export function listAssignees(
+  deliveries: DeliveryResponse[],
+  positions: DeliveryFeed['positions'],
+  riders: RiderResponse[],
+): Assignee[] {
+  const assignees = new Map<string, Assignee>();
+  for (const rider of riders.filter(({ onShift }) => onShift)) {
+    const { id, name, phone } = rider;
+    assignees.set(id, { id, name, phone, position: getRiderPosition(rider), deliveries: [] });
+  }
+  for (const delivery of deliveries) {
+    const id = getAssigneeId(delivery);
+    const name = getAssigneeName(delivery);
+    if (id && name) {
+      const listed = assignees.get(id);
+      assignees.set(id, {
+        id,
+        name,
+        phone: riders.find(rider => rider.id === id)?.phone ?? null,
+        position: positions[delivery.id] ?? listed?.position,
+        deliveries: [...(listed?.deliveries ?? []), delivery],
+      });
+    }
+  }
+  return [...assignees.values()].sort((first, second) => first.name.localeCompare(second.name));
+}
+
+export function describePositionAge({ position }: Assignee, now: number): string {
+  return position ? `seen ${formatRelativeTime(position.seenAt, now)}` : 'no location yet';
+}
+
+export function getDropOff({ dropLat, dropLng }: DeliveryResponse): Coordinates {
+  return { lat: dropLat, lng: dropLng };
+}
+
+/** Returns what is left of a trip: the assignee, the pickups still due, then the drop-offs. */
+export function getRemainingRoute(
+  deliveries: DeliveryResponse[],
+  position: Coordinates | undefined,
+): Coordinates[] {
+  const pickups = deliveries
+    .filter(({ pickedUpAt }) => pickedUpAt === null || !position)
+    .map(({ pickupLat, pickupLng }) => ({ lat: pickupLat, lng: pickupLng }));
+  const start = position ? [{ lat: position.lat, lng: position.lng }] : [];
+  return [...start, ...pickups, ...deliveries.map(getDropOff)];
+}
