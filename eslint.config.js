@@ -49,13 +49,21 @@ function restrictImports(files, patterns) {
 }
 
 module.exports = [
-  { ignores: ['android', 'ios', 'server', 'build', 'coverage', 'src/services/api/generated'] },
+  { ignores: ['android', 'ios', 'build', 'coverage', 'src/services/api/generated'] },
+  { ignores: ['server/*', '!server/dropline'] },
   ...reactNativeConfig,
   {
     files: ['**/*.{ts,tsx}'],
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       'no-void': 'off',
+    },
+  },
+  // The scripts of the rider portal and the tracking page run in a browser.
+  {
+    files: ['server/dropline/static/**/*.js'],
+    languageOptions: {
+      globals: { AbortSignal: false, DOMParser: false, Image: false, location: false },
     },
   },
   restrictImports(['App.tsx', 'src/**/*.{ts,tsx}'], [NATIVE_ADAPTERS]),

@@ -45,6 +45,8 @@ export interface MapViewProps {
    * `markers` whenever one is added or removed.
    */
   center?: Coordinates;
+  /** Fitted in place of `markers`, and only when `key` changes. */
+  focus?: { key: string; points: Coordinates[] };
   /** Area covered by other views. Fitted markers and the attribution stay clear of it. */
   edgePadding?: Partial<EdgePadding>;
   /** False turns off panning and zooming, for a map inside a scrolling view. Defaults to true. */

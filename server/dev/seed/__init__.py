@@ -6,6 +6,7 @@ from dev.seed.alerts import mark_old_alerts_read
 from dev.seed.business import create_demo
 from dev.seed.deliveries import seed_active_deliveries, seed_history
 from dev.seed.invoices import pay_past_invoices
+from dev.seed.shifts import seed_shifts
 from dropline.core.runtime import Runtime
 
 HISTORY_DAYS = 66
@@ -14,6 +15,7 @@ STEPS = [
     seed_history,
     seed_active_deliveries,
     pay_past_invoices,
+    seed_shifts,
     mark_old_alerts_read,
 ]
 

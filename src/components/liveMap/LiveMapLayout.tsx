@@ -35,7 +35,10 @@ export function LiveMapLayout({ onShowAll, children, ...mapProps }: LiveMapLayou
           actions={<IconButton icon={Scan} accessibilityLabel="Show all" onPress={onShowAll} />}
         />
       </View>
-      <View style={styles.panel} onLayout={event => setPanelHeight(event.nativeEvent.layout.height)}>
+      <View
+        style={styles.panel}
+        onLayout={event => setPanelHeight(event.nativeEvent.layout.height)}
+      >
         <ScrollView
           alwaysBounceVertical={false}
           contentContainerStyle={[
@@ -61,5 +64,9 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     boxShadow: shadows.control,
   },
-  panelContent: { gap: spacing.md, paddingTop: spacing.lg + spacing.xs, paddingHorizontal: spacing.lg },
+  panelContent: {
+    gap: spacing.md,
+    paddingTop: spacing.lg + spacing.xs,
+    paddingHorizontal: spacing.lg,
+  },
 });

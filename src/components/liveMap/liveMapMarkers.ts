@@ -25,25 +25,23 @@ function formatMarkerAge(seenAt: string, now: number): string {
 }
 
 export function buildMarkers({ locations, deliveries, assignees, now, onSelect }: MarkerSources) {
-  const pickupMarkers = locations.map(
-    ({ id, label, lat, lng }): MapMarker => ({
-      id,
-      kind: 'pickup',
-      lat,
-      lng,
-      accessibilityLabel: `Pickup: ${label}`,
-    }),
-  );
-  const dropOffMarkers = deliveries.slice(0, MAX_DELIVERY_MARKER_COUNT).map(
-    (delivery): MapMarker => ({
+  const pickupMarkers = locations.map(({ id, label, lat, lng }): MapMarker => ({
+    id,
+    kind: 'pickup',
+    lat,
+    lng,
+    accessibilityLabel: `Pickup: ${label}`,
+  }));
+  const dropOffMarkers = deliveries
+    .slice(0, MAX_DELIVERY_MARKER_COUNT)
+    .map((delivery): MapMarker => ({
       id: delivery.id,
       kind: 'dropOff',
       ...getDropOff(delivery),
       label: formatReference(delivery.reference),
       accessibilityLabel: `${formatReference(delivery.reference)}, ${delivery.customerName}`,
       onPress: () => onSelect(delivery.id),
-    }),
-  );
+    }));
   const assigneeMarkers = assignees.flatMap((assignee): MapMarker[] => {
     const { id, name, position } = assignee;
     if (!position) {

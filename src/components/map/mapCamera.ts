@@ -26,14 +26,15 @@ export function resolveTileUrl(template: string, apiBaseUrl: string): string {
  */
 export function useMapCamera(
   camera: MapCamera | null,
-  { center, markers = [], edgePadding, onCenterChange }: MapViewProps,
+  { center, focus, markers = [], edgePadding, onCenterChange }: MapViewProps,
 ): (center: Coordinates) => void {
   const reportedCenter = useRef<Coordinates | null>(null);
 
   const updateCamera = useEffectEvent(() => {
     if (center === undefined) {
-      if (markers.length > 0) {
-        camera?.fitTo(markers, edgePadding);
+      const points = focus?.points ?? markers;
+      if (points.length > 0) {
+        camera?.fitTo(points, edgePadding);
       }
       return;
     }
@@ -50,7 +51,8 @@ export function useMapCamera(
       ? [center.lat, center.lng]
       : [
           edgePadding,
-          markers.map(({ id, kind, lat, lng }) => (kind === 'courier' ? id : [lat, lng])),
+          focus?.key ??
+            markers.map(({ id, kind, lat, lng }) => (kind === 'courier' ? id : [lat, lng])),
         ],
   );
   useEffect(() => updateCamera(), [camera, cameraTarget]);

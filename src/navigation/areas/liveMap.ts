@@ -1,3 +1,4 @@
+import { LiveMapScreen } from '../../screens/liveMap/LiveMapScreen';
 import type { NavigationArea } from '../area.types';
 
 export type LiveMapParamList = {
@@ -5,5 +6,5 @@ export type LiveMapParamList = {
 };
 
 export const liveMapArea: NavigationArea<LiveMapParamList> = {
-  screens: {},
+  screens: { LiveMap: LiveMapScreen },
 };

@@ -82,7 +82,12 @@ export function LiveMapScreen() {
       ) : assignee ? (
         <AssigneePanel assignee={assignee} now={now} onClose={showAll} />
       ) : (
-        <OverviewPanel deliveries={deliveries} assignees={assignees} now={now} onSelect={selectById} />
+        <OverviewPanel
+          deliveries={deliveries}
+          assignees={assignees}
+          now={now}
+          onSelect={selectById}
+        />
       )}
     </LiveMapLayout>
   );

@@ -112,7 +112,9 @@ function toggleShift() {
 getElement('stops').addEventListener('click', ({ target }) => {
   const button = target.closest('[data-action]');
   if (button && !button.matches(':disabled')) {
-    const stop = state.shift.stops.find(({ id }) => id === button.closest('article').dataset.stopId);
+    const stop = state.shift.stops.find(
+      ({ id }) => id === button.closest('article').dataset.stopId,
+    );
     runAction(() => STOP_ACTIONS[button.dataset.action](stop, save));
   }
 });
