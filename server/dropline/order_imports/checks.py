@@ -21,7 +21,7 @@ from dropline.partners.models import DeliveryMode, Partner
 FIELD_LABELS = {
     "reference": "order number",
     "dropAddress": "address",
-    "customerName": "customer's name",
+    "customerName": "customer’s name",
     "codAmount": "cash amount",
 }
 
@@ -107,7 +107,7 @@ def merge_issues(issues: list[OrderIssue]) -> list[OrderIssue]:
 
 def describe_creation_error(draft: OrderDraft, error: ApiError) -> OrderIssue:
     if isinstance(error, DeliveryLimitError):
-        message = "Your plan's deliveries for this month are used up."
+        message = "Your plan’s deliveries for this month are used up."
         return OrderIssue(reason=ReviewReason.DELIVERY_LIMIT_REACHED, message=message)
     if error.errors:
         return _describe_field_error(draft, error.errors[0])
@@ -144,7 +144,7 @@ def _check_drop_off(
 ) -> list[OrderIssue]:
     if drop_off is None:
         message = (
-            "We couldn't find this address. Set its pin once, and we'll remember it."
+            "We couldn’t find this address. Set its pin once, and we’ll remember it."
             if draft.search_address
             else "The order has no street address."
         )
@@ -169,7 +169,7 @@ def _describe_field_error(draft: OrderDraft, error: FieldError) -> OrderIssue:
     if field == "customerName" and not draft.customer_name:
         return _create_issue(ReviewReason.MISSING_NAME, field, "The order has no customer name.")
     cause = {"string_too_long": "is too long", "string_too_short": "is missing"}.get(
-        error.code, "can't be used"
+        error.code, "can’t be used"
     )
     message = f"The {FIELD_LABELS.get(field, 'order')} {cause}."
     return _create_issue(ReviewReason.INVALID_VALUE, field, message)

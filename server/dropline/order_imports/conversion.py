@@ -4,25 +4,31 @@ from collections.abc import Sequence
 from itertools import count
 from uuid import UUID
 
+import structlog
 from sqlalchemy import select
 
 from dropline.auth.caller import Caller
 from dropline.core.database import JsonObject
 from dropline.core.errors import ApiError
 from dropline.core.runtime import Runtime, UnitOfWork
-from dropline.deliveries.creation import create_deliveries
+from dropline.deliveries.creation import CHUNK_SIZE, create_deliveries
 from dropline.deliveries.models import Delivery
 from dropline.deliveries.requests import DeliveryCreate
 from dropline.locations.models import Location
 from dropline.members.models import Member
 from dropline.order_imports.checks import OrderChecker, describe_creation_error, merge_issues
-from dropline.order_imports.drafts import OrderDraft, OrderIssue
+from dropline.order_imports.drafts import OrderDraft, OrderIssue, ReviewReason
 from dropline.order_imports.locks import lock_order_imports
 from dropline.order_imports.models import IS_PENDING, OrderImport, OrderState, StoreConnection
 from dropline.partners.models import Partner
 
-CHUNK_SIZE = 100
 CONVERT_JOB_NAME = "order_imports.convert_pending_orders"
+CONVERSION_FAILED_ISSUE = OrderIssue(
+    reason=ReviewReason.INVALID_VALUE,
+    message="We couldn’t create this delivery automatically. Check it and save it.",
+)
+
+logger = structlog.get_logger()
 
 
 def create_store_caller(partner: Partner, connection: StoreConnection, *, is_test: bool) -> Caller:
@@ -34,36 +40,27 @@ def dump_issues(issues: Sequence[OrderIssue]) -> list[JsonObject]:
 
 
 async def convert_pending_orders(runtime: Runtime) -> None:
-    """Take one chunk of each partner in turn, so that a large file delays no other partner."""
-    while True:
-        async with runtime.begin() as uow:
-            statement = select(OrderImport.partner_id).where(IS_PENDING).distinct()
-            partner_ids = list(await uow.session.scalars(statement))
-        if not partner_ids:
-            return
-        for partner_id in partner_ids:
+    """Convert one chunk of each partner and queue again, so that a large file delays no job."""
+    async with runtime.begin() as uow:
+        statement = select(OrderImport.partner_id).where(IS_PENDING).distinct()
+        partner_ids = list(await uow.session.scalars(statement))
+    for partner_id in partner_ids:
+        try:
             async with runtime.begin() as uow:
                 await convert_next_chunk(uow, partner_id)
+        except Exception:
+            logger.exception("order_conversion_failed", partner_id=str(partner_id))
+            # Left pending, the chunk would block all later orders of the partner.
+            async with runtime.begin() as uow:
+                for order in await _lock_next_chunk(uow, partner_id):
+                    _send_to_review(order, [CONVERSION_FAILED_ISSUE])
 
 
 async def convert_next_chunk(uow: UnitOfWork, partner_id: UUID) -> None:
-    """Convert the partner's oldest pending orders."""
-    await lock_order_imports(uow, partner_id)
-    statement = (
-        select(OrderImport)
-        .where(OrderImport.partner_id == partner_id, IS_PENDING)
-        .order_by(OrderImport.id)
-        .limit(CHUNK_SIZE)
-    )
-    orders = list(await uow.session.scalars(statement))
-    if not orders:
-        return
-    # A transaction writes the deliveries of one caller, in one call, to keep the lock order.
-    source = _get_source_key(orders[0])
-    caller = await _create_caller(uow, orders[0])
-    await convert_orders(
-        uow, caller, [order for order in orders if _get_source_key(order) == source]
-    )
+    """Convert the partner's oldest pending orders, and wake a worker for the next ones."""
+    if orders := await _lock_next_chunk(uow, partner_id):
+        await convert_orders(uow, await _create_caller(uow, orders[0]), orders)
+        uow.enqueue_job(CONVERT_JOB_NAME)
 
 
 async def convert_orders(uow: UnitOfWork, caller: Caller, orders: Sequence[OrderImport]) -> None:
@@ -132,6 +129,19 @@ async def make_references_unique(
                 request.reference = reference + suffix
                 assigned_references.add(request.reference)
         unassigned = conflicts
+
+
+async def _lock_next_chunk(uow: UnitOfWork, partner_id: UUID) -> list[OrderImport]:
+    await lock_order_imports(uow, partner_id)
+    statement = (
+        select(OrderImport)
+        .where(OrderImport.partner_id == partner_id, IS_PENDING)
+        .order_by(OrderImport.id)
+        .limit(CHUNK_SIZE)
+    )
+    orders = list(await uow.session.scalars(statement))
+    # One source has one caller, and a single create_deliveries call keeps the lock order.
+    return [order for order in orders if _get_source_key(order) == _get_source_key(orders[0])]
 
 
 def _send_to_review(order: OrderImport, issues: Sequence[OrderIssue]) -> None:

@@ -14,7 +14,6 @@ from dropline.deliveries.models import Delivery
 from dropline.deliveries.requests import DeliveryCreate
 from dropline.geo.pins import remember_pin
 from dropline.order_imports.conversion import (
-    CONVERT_JOB_NAME,
     convert_next_chunk,
     create_store_caller,
     make_references_unique,
@@ -117,7 +116,6 @@ async def recheck_orders(uow: UnitOfWork, caller: Caller) -> None:
     )
     await record_audit_events(uow, caller, AuditEvent(AuditCategory.DELIVERY, "orders.rechecked"))
     await convert_next_chunk(uow, caller.partner.id)
-    uow.enqueue_job(CONVERT_JOB_NAME)
 
 
 def _require_state(order: OrderImport, expected_state: OrderState) -> None:

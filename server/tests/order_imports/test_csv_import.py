@@ -1,7 +1,9 @@
 import asyncio
 import json
 
-from dropline.order_imports.conversion import CHUNK_SIZE, CONVERT_JOB_NAME
+from dropline.deliveries.creation import CHUNK_SIZE
+from dropline.order_imports import conversion
+from dropline.order_imports.conversion import CONVERT_JOB_NAME
 from tests.support.store_orders import (
     KNOWN_ADDRESS,
     build_shopify_order,
@@ -133,6 +135,21 @@ async def test_periodic_job_finishes_a_large_import(
 
     progress = await business.dispatcher.get(f"/order-imports/csv/{started['id']}")
     assert get_nonzero_counts(progress) == {"orderCount": order_count, "importedCount": order_count}
+
+
+async def test_chunk_whose_conversion_fails_needs_review(
+    business, upload_csv, set_delivery_limit, run_queued_jobs, monkeypatch
+):
+    async def raise_error(*arguments):
+        raise RuntimeError("create_deliveries failed")
+
+    await set_delivery_limit(1000)
+    await upload_csv(build_file(*map(build_row, range(CHUNK_SIZE + 1))))
+    monkeypatch.setattr(conversion, "create_deliveries", raise_error)
+
+    await run_queued_jobs()
+
+    assert await list_review_reasons(business) == ["invalid_value"]
 
 
 async def export_deliveries(business):

@@ -12,7 +12,7 @@ from dropline.core.database import JsonObject, generate_id
 from dropline.core.errors import NotFoundError
 from dropline.core.runtime import UnitOfWork
 from dropline.locations.service import get_location
-from dropline.order_imports.conversion import CONVERT_JOB_NAME, convert_next_chunk, dump_issues
+from dropline.order_imports.conversion import convert_next_chunk, dump_issues
 from dropline.order_imports.drafts import clean_text
 from dropline.order_imports.errors import InvalidCsvError
 from dropline.order_imports.locks import lock_order_imports
@@ -75,7 +75,6 @@ async def import_upload(uow: UnitOfWork, caller: Caller, upload: CsvUpload) -> C
         AuditCategory.DELIVERY, "csv.imported", csv_import.id, csv_import.file_name, after=details
     )
     await record_audit_events(uow, caller, event)
-    uow.enqueue_job(CONVERT_JOB_NAME)
     await convert_next_chunk(uow, caller.partner.id)
     return csv_import
 

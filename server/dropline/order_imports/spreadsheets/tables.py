@@ -7,13 +7,17 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 from itertools import islice
 
+from dropline.core.errors import PayloadTooLargeError
 from dropline.order_imports.drafts import clean_text
 from dropline.order_imports.errors import InvalidCsvError
 from dropline.order_imports.spreadsheets.columns import suggest_mapping
 
 DELIMITERS = ",;\t|"
 MAX_HEADER_ROW = 30
+MAX_HEADER_OFFSET = 50_000
 MAX_COLUMN_COUNT = 300
+# Above the limit on orders, since an export can have a row for each item.
+MAX_ROW_COUNT = 50_000
 # Exports keep a spreadsheet from evaluating a cell by writing '+598… or ="099…".
 ESCAPED_CELL = re.compile(r"""'(?=[-+=@\d'\s])(.*)|="(.*)\"""", re.DOTALL)
 
@@ -42,13 +46,16 @@ def read_table(content: bytes) -> Table:
             "This file is not UTF-8 text. In your spreadsheet, save it as “CSV UTF-8”."
         ) from error
 
-    delimiter, header = _find_header(text)
-    rows = [
-        row
-        for row in _read_rows(text, delimiter, is_strict=True)
-        if row.number > header.number and row.cells != header.cells
-    ]
-    return Table(header.cells, rows)
+    delimiter, header = _find_header(text[:MAX_HEADER_OFFSET])
+    rows = list(islice(_read_rows(text, delimiter, is_strict=True), MAX_ROW_COUNT + 1))
+    if len(rows) > MAX_ROW_COUNT:
+        raise PayloadTooLargeError(
+            f"This file has over {MAX_ROW_COUNT:,} rows. Split it into parts."
+        )
+    return Table(
+        header.cells,
+        [row for row in rows if row.number > header.number and row.cells != header.cells],
+    )
 
 
 def _find_header(text: str) -> tuple[str, Row]:
@@ -81,6 +88,8 @@ def _read_rows(text: str, delimiter: str, *, is_strict: bool) -> Iterator[Row]:
     row_number = 0
     try:
         for row_number, record in enumerate(reader, start=1):
+            if not any(record):
+                continue
             cells = [_clean_cell(cell) if cell else "" for cell in record]
             while cells and not cells[-1]:
                 cells.pop()

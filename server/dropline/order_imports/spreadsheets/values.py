@@ -4,6 +4,7 @@ import re
 from datetime import UTC, datetime, tzinfo
 from decimal import Decimal
 from enum import StrEnum
+from functools import lru_cache
 from zoneinfo import ZoneInfo
 
 from babel import Locale
@@ -90,7 +91,7 @@ def parse_amount(text: str, decimal_mark: DecimalMark | None) -> tuple[Decimal, 
     if len(set(amounts.values())) > 1 and decimal_mark is None:
         smaller, larger = sorted(amounts.values())
         raise CellError(
-            f"can mean {larger:.0f} or {smaller.normalize():f}. Choose the file's decimal mark",
+            f"can mean {larger:.0f} or {smaller.normalize():f}. Choose the file’s decimal mark",
             ReviewReason.AMBIGUOUS_AMOUNT,
         )
     amount = amounts[decimal_mark] if decimal_mark in amounts else next(iter(amounts.values()))
@@ -101,6 +102,7 @@ def parse_amount(text: str, decimal_mark: DecimalMark | None) -> tuple[Decimal, 
     return amount.quantize(CENT), match[1] or match[3]
 
 
+@lru_cache(maxsize=256)
 def identify_currency(sign: str, *, partner_currency: str, country: str) -> str:
     """Return the partner's currency if `sign` is written for it in `country`, or else `sign`."""
     own_signs = {
@@ -131,7 +133,7 @@ def parse_timestamp(text: str, time_zone: str, date_order: DateOrder | None) -> 
     if date_order is None and len(set(readings.values())) > 1:
         first, second = (f"{reading.day} {reading:%B}" for reading in readings.values())
         raise CellError(
-            f"can mean {first} or {second}. Choose the file's date order",
+            f"can mean {first} or {second}. Choose the file’s date order",
             ReviewReason.AMBIGUOUS_DATE,
         )
     timestamp = readings[date_order or DateOrder.DAY_FIRST]

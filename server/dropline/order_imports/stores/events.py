@@ -16,6 +16,7 @@ from dropline.core.crypto import decrypt_text
 from dropline.core.database import generate_id
 from dropline.core.errors import NotFoundError
 from dropline.core.runtime import Runtime, UnitOfWork
+from dropline.order_imports.conversion import CONVERSION_FAILED_ISSUE
 from dropline.order_imports.drafts import (
     OrderDraft,
     OrderIssue,
@@ -139,13 +140,12 @@ def _parse_event(connection: StoreConnection, event: StoreEvent) -> StoreOrder:
     try:
         order = ADAPTERS[connection.platform].parse_order(event.body)
     except ValidationError:
-        message = "The shop sent a message that we can't read. Look for the order in your shop."
+        message = "The shop sent a message that we can’t read. Look for the order in your shop."
         parsed = ParsedOrder(
             OrderDraft(), [OrderIssue(reason=ReviewReason.UNREADABLE, message=message)]
         )
         # A repeat of the same body is the same order.
         return StoreOrder(f"unreadable:{hashlib.sha256(event.body).hexdigest()}", None, parsed)
     if event.failure_count >= MAX_FAILURE_COUNT:
-        message = "We couldn't create this delivery automatically. Check it and save it."
-        order.parsed.issues.append(OrderIssue(reason=ReviewReason.INVALID_VALUE, message=message))
+        order.parsed.issues.append(CONVERSION_FAILED_ISSUE)
     return order

@@ -99,7 +99,7 @@ def parse_order(body: bytes) -> StoreOrder:
         set_cash_amount(parsed, order.total, order.currency)
     # Plugins add statuses of their own, which may or may not mean that the order is ready.
     if order.status != READY_STATUS and order.status not in SKIP_REASONS_BY_STATUS:
-        message = f"The shop's status is “{order.status or 'missing'}”. Check that it can go out."
+        message = f"The shop’s status is “{order.status or 'missing'}”. Check that it can go out."
         parsed.issues.append(OrderIssue(reason=ReviewReason.UNKNOWN_STATUS, message=message))
 
     updated_at = order.date_modified_gmt and order.date_modified_gmt.replace(tzinfo=UTC)
