@@ -1,3 +1,4 @@
+import { DeliveryFormScreen } from '../../screens/deliveryForm/DeliveryFormScreen';
 import type { NavigationArea } from '../area.types';
 
 export type DeliveryFormParamList = {
@@ -5,5 +6,5 @@ export type DeliveryFormParamList = {
 };
 
 export const deliveryFormArea: NavigationArea<DeliveryFormParamList> = {
-  screens: {},
+  screens: { DeliveryForm: DeliveryFormScreen },
 };
