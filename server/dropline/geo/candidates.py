@@ -20,6 +20,8 @@ class Candidate:
     district: str = ""
     locality: str = ""
     postcode: str = ""
+    # Set on a street or area that was read from the database.
+    place_id: int | None = None
 
     def format_title(self, country: str) -> str:
         if country in NUMBER_FIRST_COUNTRIES:

@@ -21,9 +21,11 @@ _LINK_PATTERNS = [
     )
 ]
 _VIEW_CENTER_PATTERNS = [re.compile(rf"/@{_LAT},{_LNG}"), re.compile(rf"#map=\d+/{_LAT}/{_LNG}")]
-_ANGLE = r"""(\d{1,3}(?:\.\d+)?)\s*°?\s*(?:(\d{1,2}(?:\.\d+)?)['\u2032’]\s*)?(?:(\d{1,2}(?:\.\d+)?)["\u2033”]\s*)?"""  # noqa: E501
+_DECIMAL = r"(\d{1,3}(?:\.\d+)?)"
+_ANGLE = rf"""{_DECIMAL}\s*°?\s*(?:{_DECIMAL}['\u2032’]\s*)?(?:{_DECIMAL}["\u2033”]\s*)?"""
 _COMPASS_PAIR = re.compile(rf"{_ANGLE}([NS])[,\s]*{_ANGLE}([EW])", re.IGNORECASE)
-_PLUS_CODE = re.compile(r"[2-9CFGHJMPQRVWX]{0,8}\+[2-9CFGHJMPQRVWX]{2,7}(?![\w+])", re.I)
+# The lookahead excludes a phone's country code, such as "+49".
+_PLUS_CODE = re.compile(r"(?!\+\d+\b)[2-9CFGHJMPQRVWX]{0,8}\+[2-9CFGHJMPQRVWX]{2,7}(?![\w+])", re.I)
 
 
 def is_link(text: str) -> bool:

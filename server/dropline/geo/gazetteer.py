@@ -58,6 +58,12 @@ SELECT_HOUSES_BY_NUMBER = _SELECT_HOUSES.where(
     HouseNumber.place_id == any_(bindparam("place_ids", type_=ARRAY(BigInteger))),
     HouseNumber.numeric_part == any_(bindparam("numbers", type_=ARRAY(Integer))),
 )
+SELECT_HOUSE_WITH_CLOSEST_NUMBER = (
+    select(HouseNumber.lat, HouseNumber.lng)
+    .where(HouseNumber.place_id == any_(bindparam("place_ids", type_=ARRAY(BigInteger))))
+    .order_by(func.abs(HouseNumber.numeric_part - bindparam("number", type_=Integer)))
+    .limit(1)
+)
 
 
 def get_key_weights(query: AddressQuery) -> dict[tuple[str, int], int]:
@@ -86,8 +92,8 @@ async def find_candidates(
     }
     places = (await session.execute(SELECT_PLACES, parameters)).all()
     candidates = [
-        Candidate(place.precision, place.name, Point(place.lat, place.lng), locality=place.locality)
-        for place in places
+        Candidate(precision, name, Point(lat, lng), locality=locality, place_id=place_id)
+        for place_id, precision, name, locality, lat, lng in places
     ]
 
     numbers = [number for term in query.terms if (number := parse_number(term)) is not None]
@@ -98,6 +104,15 @@ async def find_candidates(
         )
         candidates += [_to_house_candidate(*house) for house in houses]
     return candidates
+
+
+async def locate_closest_number(
+    session: AsyncSession, street_parts: list[Candidate], number: int
+) -> Point | None:
+    """Return the position of the house on `street_parts` whose number is closest to `number`."""
+    parameters = {"place_ids": [part.place_id for part in street_parts], "number": number}
+    house = (await session.execute(SELECT_HOUSE_WITH_CLOSEST_NUMBER, parameters)).first()
+    return Point(*house) if house else None
 
 
 async def find_nearest_house(

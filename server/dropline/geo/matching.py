@@ -179,6 +179,8 @@ def _assess_extra_terms(
             lacks_number, has_conflict = False, True
         elif segment < first_segment:
             cost += LEADING_TERM_COST
+            # In "Inventada, 1200, Uruguay" the number belongs to the unknown street before it.
+            has_conflict |= first_segment != last_segment
         elif segment > last_segment or (index > max(used_indexes) and is_postcode(term)):
             cost += TRAILING_TERM_COST
         elif term in GENERIC_TERMS:

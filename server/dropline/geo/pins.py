@@ -10,7 +10,7 @@ from dropline.core.geometry import Point, compute_distance_km
 from dropline.core.runtime import UnitOfWork
 from dropline.geo.matching import is_postcode
 from dropline.geo.models import PinnedAddress
-from dropline.geo.terms import get_canonical_term, split_segments, split_terms
+from dropline.geo.terms import get_canonical_term, remove_units, split_segments, split_terms
 from dropline.geo.towns import Country
 
 MAX_KEY_LENGTH = 500
@@ -60,7 +60,8 @@ async def remember_pins(
         {
             "partner_id": partner_id,
             "address_key": key,
-            "address": address,
+            # The next customer at this address lives in another apartment.
+            "address": remove_units(address),
             "updated_at": uow.now(),
             **point._asdict(),
         }

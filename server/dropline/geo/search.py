@@ -6,12 +6,17 @@ from dropline.core.geometry import Point, compute_distance_km
 from dropline.core.runtime import UnitOfWork
 from dropline.geo import coordinates
 from dropline.geo.candidates import Candidate
-from dropline.geo.gazetteer import find_candidates, find_nearest_house, get_key_weights
+from dropline.geo.gazetteer import (
+    find_candidates,
+    find_nearest_house,
+    get_key_weights,
+    locate_closest_number,
+)
 from dropline.geo.matching import EXTRA_TERM_COST, AddressQuery, Match, match_candidate
 from dropline.geo.models import Precision
 from dropline.geo.pins import build_address_key, search_pins
 from dropline.geo.schemas import AddressResult, AddressSource
-from dropline.geo.terms import split_terms
+from dropline.geo.terms import parse_number, split_terms
 from dropline.geo.towns import get_town_index
 from dropline.partners.models import Partner
 
@@ -36,10 +41,22 @@ async def search_addresses(
         return []
 
     matches = await rank_matches(uow, partner, text, near)
-    results = [to_address_result(match.candidate, partner, near) for match in select_best(matches)]
+    candidates = [match.candidate for match in select_best(matches)]
+    if candidates and candidates[0].precision is Precision.STREET:
+        candidates[0] = await _move_to_closest_number(uow, candidates[0], matches, text)
+    results = [to_address_result(candidate, partner, near) for candidate in candidates]
+
+    # A pin whose text is only a street or a town marks one customer's door, not that place.
+    inexact_keys = {
+        build_address_key(name)
+        for result in results
+        if result.precision is not Precision.ADDRESS
+        for name in (result.title, result.address)
+    }
     pinned_results = [
         _create_result(pin.address, Point(pin.lat, pin.lng), AddressSource.PIN, near)
         for pin in await search_pins(uow, partner.id, text)
+        if pin.address_key not in inexact_keys
     ]
     return _merge_pins(results, pinned_results)[:MAX_RESULTS]
 
@@ -115,6 +132,19 @@ def to_address_result(candidate: Candidate, partner: Partner, near: Point | None
     return result.model_copy(
         update={"title": title, "subtitle": ", ".join(area_names), "precision": candidate.precision}
     )
+
+
+async def _move_to_closest_number(
+    uow: UnitOfWork, street: Candidate, matches: list[Match], text: str
+) -> Candidate:
+    """A typed number that the street lacks still says roughly where the pin belongs."""
+    typed_terms = (term for term in split_terms(text) if term not in split_terms(street.name))
+    number = next(filter(None, map(parse_number, typed_terms)), None)
+    if number is None:
+        return street
+    street_parts = [match.candidate for match in matches if is_same_place(match.candidate, street)]
+    point = await locate_closest_number(uow.session, street_parts, number)
+    return replace(street, point=point or street.point)
 
 
 async def _describe_position(

@@ -32,6 +32,11 @@ _UNIT_DESIGNATORS = "|".join(_VOCABULARY["unit_designators"])
 _UNIT = rf"\b(?:{_UNIT_DESIGNATORS})[.:# ]*(?:\d+ ?[a-z]?|(?<=\W)[a-z]\d*)\b"
 _DIRECTIONS = rf"(?<=\d) (?:{'|'.join(_VOCABULARY['direction_markers'])})\b"
 _SEGMENT_SEPARATOR = re.compile(rf"{_UNIT}|{_DIRECTIONS}|[,;/#()\n]| - ")
+_UNIT_WITH_SEPARATOR = re.compile(rf"[,\s]*{_UNIT}", re.IGNORECASE)
+
+
+def remove_units(address: str) -> str:
+    return _UNIT_WITH_SEPARATOR.sub("", address).strip(", ")
 
 
 def fold_text(text: str) -> str:

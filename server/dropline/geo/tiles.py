@@ -7,6 +7,7 @@ from dataclasses import dataclass
 from functools import cache
 from pathlib import Path
 
+from markupsafe import Markup
 from PIL import Image
 
 from dropline.core.geometry import Point
@@ -23,7 +24,7 @@ class TileSet:
     min_zoom: int
     tile_size: int
     image_format: str
-    attribution: str | None
+    attribution: str
     center: Point | None
 
     @property
@@ -64,10 +65,10 @@ def describe_tile_set(path: Path) -> TileSet:
     if "center" in metadata:
         lng, lat, *_ = map(float, metadata["center"].split(","))
         center = Point(lat, lng)
+    # MBTiles allows HTML in the attribution, and the app shows plain text.
+    attribution = Markup(metadata.get("attribution", "")).striptags()
     image = Image.open(io.BytesIO(tile_data))
-    return TileSet(
-        min_zoom, image.width, image.format or "PNG", metadata.get("attribution"), center
-    )
+    return TileSet(min_zoom, image.width, image.format or "PNG", attribution, center)
 
 
 def read_tile(path: Path, zoom: int, x: int, y: int) -> bytes | None:
