@@ -12,8 +12,8 @@ import type {
   DeliveryUpdate,
   QuoteRequest,
 } from '../services/api/generated/endpoints.schemas';
+import { storeDeliveries } from '../services/query/deliveryCache';
 import { MINUTE_MS } from '../utils/time';
-import { storeDeliveries } from './useDeliveries';
 
 const MIN_CUSTOMER_PHONE_DIGITS = 6;
 

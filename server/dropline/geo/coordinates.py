@@ -25,7 +25,7 @@ _DECIMAL = r"(\d{1,3}(?:\.\d+)?)"
 _ANGLE = rf"""{_DECIMAL}\s*°?\s*(?:{_DECIMAL}['\u2032’]\s*)?(?:{_DECIMAL}["\u2033”]\s*)?"""
 _COMPASS_PAIR = re.compile(rf"{_ANGLE}([NS])[,\s]*{_ANGLE}([EW])", re.IGNORECASE)
 # The lookahead excludes a phone's country code, such as "+49".
-_PLUS_CODE = re.compile(r"(?!\+\d+\b)[2-9CFGHJMPQRVWX]{0,8}\+[2-9CFGHJMPQRVWX]{2,7}(?![\w+])", re.I)
+_PLUS_CODE = re.compile(r"(?!\+\d+\b)[2-9CFGHJMPQRVWX]{0,8}\+[2-9CFGHJMPQRVWX]{0,7}(?![\w+])", re.I)
 
 
 def is_link(text: str) -> bool:
@@ -55,6 +55,11 @@ def split_plus_code(text: str) -> tuple[str, str] | None:
     ):
         return None
     return match[0], match.string[match.end() :].strip(" ,")
+
+
+def is_exact_plus_code(code: str) -> bool:
+    """A code that ends at its "+" is a square of 275 m or more. Two more characters give 14 m."""
+    return not code.endswith("+")
 
 
 def decode_plus_code(code: str, reference: Point | None) -> Point | None:

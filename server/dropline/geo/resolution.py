@@ -8,6 +8,7 @@ from dropline.geo.matching import UNKNOWN_NUMBER_COST, Match
 from dropline.geo.models import Precision
 from dropline.geo.pins import TOWN_RADIUS_KM, build_address_key, find_pin
 from dropline.geo.search import (
+    has_same_title,
     is_same_place,
     locate_pasted_position,
     rank_matches,
@@ -26,8 +27,9 @@ SAME_AREA_KM = 5
 
 async def resolve_address(uow: UnitOfWork, partner: Partner, address: str, near: Point) -> Point:
     """Return the position of `address`, or raise AddressNotFoundError with candidates."""
-    if point := await locate_pasted_position(uow, partner, address, near):
-        return point
+    position = await locate_pasted_position(uow, partner, address, near)
+    if position and position.is_exact:
+        return position.point
 
     matches = await rank_matches(uow, partner, address, near)
     # One customer's pin under the text "Montevideo" says nothing about the next customer.
@@ -67,12 +69,23 @@ def _find_unambiguous_house(address: str, matches: list[Match]) -> Candidate | N
 def _is_rival(best: Match, other: Match) -> bool:
     if other.candidate.precision is Precision.ADDRESS:
         is_close = other.cost < best.cost + (1 if best.is_exact else AMBIGUITY_MARGIN)
-        return is_close and not is_same_place(best.candidate, other.candidate)
+        return (is_close or _is_duplicate(best.candidate, other.candidate)) and not is_same_place(
+            best.candidate, other.candidate
+        )
     # The text may mean a street on which this number has not been imported.
     return (
         other.candidate.precision is Precision.STREET
         and other.cost - UNKNOWN_NUMBER_COST <= best.cost
         and build_address_key(other.candidate.name) != build_address_key(best.candidate.name)
+    )
+
+
+def _is_duplicate(house: Candidate, other: Candidate) -> bool:
+    """Whether `other` is the same address in the same town, as far as its record says."""
+    return (
+        has_same_title(house, other)
+        and set(other.get_area_names()) <= set(house.get_area_names())
+        and compute_distance_km(house.point, other.point) < TOWN_RADIUS_KM
     )
 
 

@@ -1,6 +1,7 @@
 """Address search over the gazetteer, a partner's pins and pasted positions."""
 
 from dataclasses import replace
+from typing import NamedTuple
 
 from dropline.core.geometry import Point, compute_distance_km
 from dropline.core.runtime import UnitOfWork
@@ -30,13 +31,16 @@ DISTANT_COST = 50
 SAME_PLACE_KM = {Precision.ADDRESS: 0.1, Precision.STREET: 10, Precision.AREA: 10}
 
 
+class PastedPosition(NamedTuple):
+    point: Point
+    is_exact: bool
+
+
 async def search_addresses(
     uow: UnitOfWork, partner: Partner, text: str, near: Point | None
 ) -> list[AddressResult]:
-    if point := await locate_pasted_position(uow, partner, text, near):
-        return [await _describe_position(uow, partner, point, Precision.ADDRESS, near)]
-    if point := coordinates.parse_view_center(text):
-        return [await _describe_position(uow, partner, point, Precision.STREET, near)]
+    if position := await locate_pasted_position(uow, partner, text, near):
+        return [await _describe_position(uow, partner, position, near)]
     if coordinates.is_link(text):
         return []
 
@@ -99,25 +103,32 @@ def select_best(matches: list[Match]) -> list[Match]:
 def is_same_place(first: Candidate, second: Candidate) -> bool:
     return (
         first.precision == second.precision
-        and split_terms(first.number) == split_terms(second.number)
-        and build_address_key(first.name) == build_address_key(second.name)
+        and has_same_title(first, second)
         and compute_distance_km(first.point, second.point) < SAME_PLACE_KM[first.precision]
     )
 
 
+def has_same_title(first: Candidate, second: Candidate) -> bool:
+    has_same_number = split_terms(first.number) == split_terms(second.number)
+    return has_same_number and build_address_key(first.name) == build_address_key(second.name)
+
+
 async def locate_pasted_position(
     uow: UnitOfWork, partner: Partner, text: str, near: Point | None
-) -> Point | None:
-    """Return the point of coordinates, a map link's marker or a plus code."""
+) -> PastedPosition | None:
+    """Return the position of coordinates, a map link or a plus code."""
     if point := coordinates.parse_position(text):
-        return point
+        return PastedPosition(point, is_exact=True)
+    if point := coordinates.parse_view_center(text):
+        return PastedPosition(point, is_exact=False)
     plus_code = coordinates.split_plus_code(text)
     if plus_code is None:
         return None
     code, area_text = plus_code
     matches = await rank_matches(uow, partner, area_text, near)
-    areas = (match.candidate for match in matches if match.is_reliable)
-    return coordinates.decode_plus_code(code, next((area.point for area in areas), near))
+    reference = next((match.candidate.point for match in matches if match.is_reliable), near)
+    point = coordinates.decode_plus_code(code, reference)
+    return PastedPosition(point, coordinates.is_exact_plus_code(code)) if point else None
 
 
 async def find_address_at(uow: UnitOfWork, partner: Partner, point: Point) -> str | None:
@@ -148,8 +159,10 @@ async def _move_to_closest_number(
 
 
 async def _describe_position(
-    uow: UnitOfWork, partner: Partner, point: Point, precision: Precision, near: Point | None
+    uow: UnitOfWork, partner: Partner, position: PastedPosition, near: Point | None
 ) -> AddressResult:
+    point = position.point
+    precision = Precision.ADDRESS if position.is_exact else Precision.AREA
     position_text = f"{point.lat:.5f}, {point.lng:.5f}"
     address = await find_address_at(uow, partner, point)
     result = _create_result(address or position_text, point, AddressSource.COORDINATES, near)

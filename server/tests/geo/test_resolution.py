@@ -165,3 +165,10 @@ async def test_opposite_direction_is_another_street(import_csv, resolve):
 
     with pytest.raises(AddressNotFoundError):
         await resolve("1200 East 4th Avenue")
+
+
+async def test_duplicate_without_a_town_makes_the_address_ambiguous(import_csv, resolve):
+    await import_csv("LON,LAT,NUMBER,STREET\n-56.18,-34.9,1325,Colonia\n")
+
+    with pytest.raises(AddressNotFoundError):
+        await resolve("Colonia 1325, Montevideo")

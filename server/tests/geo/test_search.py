@@ -142,7 +142,13 @@ async def test_pasted_coordinates_name_the_nearest_house(search):
 async def test_link_to_a_map_view_is_not_an_exact_position(search):
     [result] = await search("https://www.google.com/maps/@-34.904,-56.187,15z")
 
-    assert result["precision"] == "street"
+    assert result["precision"] == "area"
+
+
+async def test_plus_code_of_a_whole_block_is_not_an_exact_position(search):
+    [result] = await search("48Q53RW7+")
+
+    assert result["precision"] == "area"
 
 
 async def test_link_without_coordinates_finds_nothing(search):

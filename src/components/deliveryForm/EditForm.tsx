@@ -11,9 +11,8 @@ import type {
   LocationResponse,
 } from '../../services/api/generated/endpoints.schemas';
 import { showToast } from '../../utils/toast';
-import { Button, EmptyState } from '../shared';
+import { Button, EmptyState, ScrollScreen, TopBar } from '../shared';
 import { DeliveryForm } from './DeliveryForm';
-import { FormPlaceholder } from './FormPlaceholder';
 import {
   deliveryFormSchema,
   getDeliveryValues,
@@ -65,7 +64,7 @@ export function EditForm({ title, locations, initialDelivery, reloadDelivery }: 
 
   if (!delivery.allowedActions.includes('edit')) {
     return (
-      <FormPlaceholder title={title}>
+      <ScrollScreen header={<TopBar title={title} />}>
         <EmptyState
           icon={PackageCheck}
           tone="neutral"
@@ -74,7 +73,7 @@ export function EditForm({ title, locations, initialDelivery, reloadDelivery }: 
         >
           <Button label="Go back" variant="secondary" onPress={() => navigation.goBack()} />
         </EmptyState>
-      </FormPlaceholder>
+      </ScrollScreen>
     );
   }
   return (

@@ -2,14 +2,15 @@ import Store from 'lucide-react-native/icons/store';
 
 import { CreateForm } from '../../components/deliveryForm/CreateForm';
 import { EditForm } from '../../components/deliveryForm/EditForm';
-import { FormFallback, FormPlaceholder } from '../../components/deliveryForm/FormPlaceholder';
 import { OrderForm } from '../../components/deliveryForm/OrderForm';
-import { Button, EmptyState } from '../../components/shared';
+import { Button, EmptyState, FormFallback, ScrollScreen, TopBar } from '../../components/shared';
 import { useDeliveryQuery } from '../../hooks/useDeliveries';
 import { useLocationsQuery } from '../../hooks/useLocations';
 import { useOrderImportQuery } from '../../hooks/useOrderImports';
 import { useAppNavigation, useRouteParams } from '../../navigation/hooks';
 import type { LocationResponse } from '../../services/api/generated/endpoints.schemas';
+
+const FIELD_COUNT = 6;
 
 interface LoaderProps {
   id: string;
@@ -26,7 +27,7 @@ function EditLoader({ id, ...formProps }: LoaderProps) {
       reloadDelivery={async () => (await query.refetch({ throwOnError: true })).data}
     />
   ) : (
-    <FormFallback title={formProps.title} query={query} />
+    <FormFallback title={formProps.title} query={query} fieldCount={FIELD_COUNT} />
   );
 }
 
@@ -35,7 +36,7 @@ function RetryLoader({ id, ...formProps }: LoaderProps) {
   return query.data ? (
     <CreateForm {...formProps} retryOf={query.data} />
   ) : (
-    <FormFallback title={formProps.title} query={query} />
+    <FormFallback title={formProps.title} query={query} fieldCount={FIELD_COUNT} />
   );
 }
 
@@ -44,7 +45,7 @@ function OrderLoader({ id, ...formProps }: LoaderProps) {
   return query.data ? (
     <OrderForm {...formProps} order={query.data} />
   ) : (
-    <FormFallback title={formProps.title} query={query} />
+    <FormFallback title={formProps.title} query={query} fieldCount={FIELD_COUNT} />
   );
 }
 
@@ -60,11 +61,11 @@ export function DeliveryFormScreen() {
     'New delivery';
 
   if (!locations) {
-    return <FormFallback title={title} query={locationsQuery} />;
+    return <FormFallback title={title} query={locationsQuery} fieldCount={FIELD_COUNT} />;
   }
   if (locations.length === 0) {
     return (
-      <FormPlaceholder title={title}>
+      <ScrollScreen header={<TopBar title={title} />}>
         <EmptyState
           icon={Store}
           title="Add a pickup location first"
@@ -76,7 +77,7 @@ export function DeliveryFormScreen() {
             onPress={() => navigation.navigate('LocationForm')}
           />
         </EmptyState>
-      </FormPlaceholder>
+      </ScrollScreen>
     );
   }
   if (deliveryId) {
