@@ -1,6 +1,7 @@
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
+import { ORDER_ERROR_MESSAGES } from '../../hooks/useOrderImports';
 import {
   DeliveryMode,
   ParcelSize,
@@ -51,7 +52,7 @@ export const DELIVERY_FORM_ERRORS: ServerErrorOptions<DeliveryFormValues> = {
       'Someone else just changed this delivery. The form now has their changes and yours. Check it and save again.',
     idempotency_conflict:
       'This delivery was already created before your last change. Find it under Deliveries and edit it there.',
-    order_not_waiting: 'This order was cancelled or dismissed in the meantime.',
+    ...ORDER_ERROR_MESSAGES,
   },
 };
 
