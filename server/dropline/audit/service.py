@@ -1,14 +1,12 @@
 """Writes audit entries, in the transaction of the change that they describe."""
 
-from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import insert
-
 from dropline.audit.models import AuditCategory, AuditEntry
 from dropline.auth.caller import Caller
-from dropline.core.database import JsonObject
+from dropline.core.bulk_insert import insert_rows
+from dropline.core.database import JsonObject, generate_id
 from dropline.core.runtime import UnitOfWork
 
 
@@ -27,8 +25,9 @@ class AuditEvent:
 async def record_audit_events(uow: UnitOfWork, caller: Caller, *events: AuditEvent) -> None:
     """Store `events`. Of an event with both `before` and `after`, only changed fields are kept."""
     now = uow.now()
-    rows: Sequence[JsonObject] = [
+    rows = [
         {
+            "id": generate_id(),
             "partner_id": caller.partner.id,
             "actor": caller.actor,
             "category": event.category,
@@ -41,7 +40,7 @@ async def record_audit_events(uow: UnitOfWork, caller: Caller, *events: AuditEve
         }
         for event in events
     ]
-    await uow.session.execute(insert(AuditEntry).execution_options(render_nulls=True), rows)
+    await insert_rows(uow.session, AuditEntry, rows)
 
 
 def _omit_equal_fields(fields: JsonObject | None, other: JsonObject | None) -> JsonObject | None:

@@ -1,7 +1,6 @@
 """Requests that act on many deliveries and return a result for each."""
 
 from collections.abc import Sequence
-from functools import partial
 from uuid import UUID
 
 from pydantic import ValidationError
@@ -11,7 +10,7 @@ from dropline.core.errors import ApiError, InvalidInputError
 from dropline.core.runtime import UnitOfWork
 from dropline.deliveries import assignment, transitions
 from dropline.deliveries.creation import CHUNK_SIZE, create_deliveries
-from dropline.deliveries.idempotency import IdempotentRequest
+from dropline.deliveries.idempotency import IdempotencyKey, lock_keys, store_responses
 from dropline.deliveries.models import Delivery
 from dropline.deliveries.presentation import to_delivery_response
 from dropline.deliveries.queries import lock_delivery
@@ -20,18 +19,23 @@ from dropline.deliveries.schemas import DeliveryResult, DeliveryResultList
 
 
 async def create_batch(
-    uow: UnitOfWork, caller: Caller, items: Sequence[object], request: IdempotentRequest
-) -> DeliveryResultList:
-    """Commit chunk by chunk. A repeat with the same key resumes after the committed chunks."""
+    uow: UnitOfWork, caller: Caller, items: Sequence[object], key: IdempotencyKey | None
+) -> tuple[DeliveryResultList, bool]:
+    """Return the results, and whether all of them are the stored results of `key`.
+
+    Each chunk commits alone. A repeat with the same key resumes after the committed chunks.
+    """
     results = []
+    is_replay = True
     for chunk_index, start in enumerate(range(0, len(items), CHUNK_SIZE)):
-        create_chunk = partial(_create_chunk, uow, caller, items[start : start + CHUNK_SIZE], start)
-        chunk = await request.run_once(
-            uow, caller, DeliveryResultList, create_chunk, chunk_index=chunk_index
-        )
+        chunk = await _find_stored_chunk(uow, caller, key, chunk_index)
+        if chunk is None:
+            is_replay = False
+            chunk = await _create_chunk(uow, caller, items[start : start + CHUNK_SIZE], start)
+            await store_responses(uow, caller, {key: chunk} if key else {}, chunk_index=chunk_index)
         await uow.commit()
         results += chunk.items
-    return DeliveryResultList(items=results)
+    return DeliveryResultList(items=results), is_replay
 
 
 async def apply_bulk_action(
@@ -53,6 +57,17 @@ async def apply_bulk_action(
             outcome = error
         results.append(_to_result(uow, caller, index, outcome, success_status=200))
     return DeliveryResultList(items=results)
+
+
+async def _find_stored_chunk(
+    uow: UnitOfWork, caller: Caller, key: IdempotencyKey | None, chunk_index: int
+) -> DeliveryResultList | None:
+    if key is None:
+        return None
+    outcome = (await lock_keys(uow, caller, [key], chunk_index=chunk_index)).get(key)
+    if isinstance(outcome, ApiError):
+        raise outcome
+    return DeliveryResultList.model_validate(outcome) if outcome else None
 
 
 async def _create_chunk(

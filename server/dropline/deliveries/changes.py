@@ -2,13 +2,12 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import insert
-
 from dropline.analytics.rollup import update_rollup
 from dropline.audit.models import AuditCategory
 from dropline.audit.service import AuditEvent, record_audit_events
 from dropline.auth.caller import Caller
-from dropline.core.database import JsonObject
+from dropline.core.bulk_insert import insert_rows
+from dropline.core.database import JsonObject, generate_id
 from dropline.core.runtime import UnitOfWork
 from dropline.deliveries.counter import lock_counter
 from dropline.deliveries.events import DeliveryChange, DeliveryEventType
@@ -60,6 +59,7 @@ async def save_delivery(
     timestamps, _ = await lock_counter(uow, caller, change_count=1)
     delivery.updated_at = next(timestamps)
     delivery.version += 1
+    await uow.session.flush()
     after = to_delivery_data(uow, delivery)
     change = DeliveryChange(event_type, delivery, before, after, audit_action, pin_override_reason)
     await record_changes(uow, caller, [change])
@@ -68,8 +68,7 @@ async def save_delivery(
 async def record_changes(
     uow: UnitOfWork, caller: Caller, changes: Sequence[DeliveryChange]
 ) -> None:
-    """Write the deliveries and everything that follows from them. The counter is locked."""
-    await uow.session.flush()
+    """Write everything that follows from stored deliveries. The counter is locked."""
     await _insert_status_events(uow, caller, changes)
     await record_audit_events(uow, caller, *map(_to_audit_event, changes))
     await queue_delivery_events(uow, caller.partner.id, changes)
@@ -88,14 +87,14 @@ async def _insert_status_events(
         or change.before.status != change.after.status
         or change.type == DeliveryEventType.ASSIGNED
     ]
-    if rows:
-        await uow.session.execute(insert(StatusEvent).execution_options(render_nulls=True), rows)
+    await insert_rows(uow.session, StatusEvent, rows)
 
 
 def _to_status_event_row(uow: UnitOfWork, caller: Caller, change: DeliveryChange) -> JsonObject:
     # The position says where the event happened only if the rider reported the event.
     position = change.before.courier_position if change.before and caller.rider_id else None
     return {
+        "id": generate_id(),
         "delivery_id": change.after.id,
         "status": change.after.status,
         "actor": caller.actor,

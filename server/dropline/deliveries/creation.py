@@ -8,6 +8,7 @@ from uuid import UUID
 from dropline.auth.caller import Caller
 from dropline.billing.errors import DeliveryLimitError
 from dropline.billing.quota import reserve_deliveries
+from dropline.core.bulk_insert import insert_instances
 from dropline.core.database import generate_id
 from dropline.core.errors import ApiError, InvalidInputError
 from dropline.core.runtime import UnitOfWork
@@ -59,6 +60,8 @@ async def create_deliveries(
     uow: UnitOfWork, caller: Caller, requests: Sequence[DeliveryCreate]
 ) -> list[Delivery | ApiError]:
     """Return the new delivery or the error of each request, in order."""
+    if not requests:
+        return []
     locations = await reserve_locations(uow, caller, {item.location_id for item in requests})
     riders = await reserve_riders(
         uow, caller, {item.rider_id for item in requests if item.rider_id}
@@ -170,9 +173,9 @@ async def _insert_drafts(
         delivery.search_text = build_search_text(
             delivery.reference, delivery.customer_phone, caller.partner.country
         )
-        uow.session.add(delivery)
         data = to_delivery_data(uow, delivery)
         changes.append(DeliveryChange(DeliveryEventType.CREATED, delivery, None, data))
+    await insert_instances(uow.session, Delivery, [draft.delivery for draft in drafts])
     await record_changes(uow, caller, changes)
 
     for draft in drafts:

@@ -2,15 +2,16 @@
 
 import hashlib
 import json
-from collections.abc import Awaitable, Callable
+import zlib
+from collections.abc import Collection, Mapping
 from dataclasses import dataclass
 from datetime import timedelta
-from typing import Any, TypeVar
 
-from sqlalchemy import and_, bindparam, select, update
+from sqlalchemy import ARRAY, BigInteger, Text, any_, bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from dropline.auth.caller import Caller
+from dropline.core.database import JsonObject
 from dropline.core.runtime import UnitOfWork
 from dropline.core.schemas import Schema
 from dropline.deliveries.errors import IdempotencyConflictError
@@ -18,77 +19,92 @@ from dropline.deliveries.models import IdempotencyRecord
 
 KEY_LIFETIME = timedelta(hours=24)
 
-ResponseT = TypeVar("ResponseT", bound=Schema)
-
-_IS_RECORD = and_(
-    IdempotencyRecord.partner_id == bindparam("record_partner_id"),
-    IdempotencyRecord.is_test == bindparam("record_is_test"),
-    IdempotencyRecord.key == bindparam("record_key"),
-    IdempotencyRecord.chunk_index == bindparam("record_chunk_index"),
+LOCK_KEYS = select(
+    func.pg_advisory_xact_lock(
+        func.unnest(bindparam("lock_ids", type_=ARRAY(BigInteger))).column_valued()
+    )
 )
-_insert_record = insert(IdempotencyRecord).values(
-    partner_id=bindparam("record_partner_id"),
-    is_test=bindparam("record_is_test"),
-    key=bindparam("record_key"),
-    chunk_index=bindparam("record_chunk_index"),
-    request_hash=bindparam("request_hash"),
-    expires_at=bindparam("expires_at"),
+SELECT_RECORDS = select(
+    IdempotencyRecord.key, IdempotencyRecord.request_hash, IdempotencyRecord.response
+).where(
+    IdempotencyRecord.partner_id == bindparam("partner_id"),
+    IdempotencyRecord.is_test == bindparam("is_test"),
+    IdempotencyRecord.key == any_(bindparam("keys", type_=ARRAY(Text))),
+    IdempotencyRecord.chunk_index == bindparam("chunk_index"),
+    IdempotencyRecord.expires_at > bindparam("now"),
 )
-# Waits for a concurrent request with the same key, and returns a row only if this one owns the key.
-CLAIM_KEY = _insert_record.on_conflict_do_update(
+_insert_record = insert(IdempotencyRecord)
+# A conflict is an expired record that has not been purged yet.
+UPSERT_RECORD = _insert_record.on_conflict_do_update(
     constraint="pk_idempotency_records",
     set_={
-        "request_hash": _insert_record.excluded.request_hash,
-        "expires_at": _insert_record.excluded.expires_at,
+        name: _insert_record.excluded[name] for name in ("request_hash", "response", "expires_at")
     },
-    where=IdempotencyRecord.expires_at <= bindparam("now"),
-).returning(IdempotencyRecord.key)
-SELECT_RECORD = select(IdempotencyRecord.request_hash, IdempotencyRecord.response).where(_IS_RECORD)
-STORE_RESPONSE = update(IdempotencyRecord).where(_IS_RECORD).values(response=bindparam("response"))
+)
 
 
-@dataclass
-class IdempotentRequest:
-    key: str | None
-    body: Any
-    was_replayed: bool = False
+@dataclass(frozen=True)
+class IdempotencyKey:
+    value: str
+    request_hash: str
 
-    def __post_init__(self) -> None:
-        canonical_body = json.dumps(self.body, sort_keys=True, default=str) if self.key else ""
-        self._body_hash = hashlib.sha256(canonical_body.encode()).hexdigest()
+    @classmethod
+    def from_request(cls, value: str | None, body: object) -> "IdempotencyKey | None":
+        if value is None:
+            return None
+        canonical_body = json.dumps(body, sort_keys=True, default=str)
+        return cls(value, hashlib.sha256(canonical_body.encode()).hexdigest())
 
-    async def run_once(
-        self,
-        uow: UnitOfWork,
-        caller: Caller,
-        response_class: type[ResponseT],
-        operation: Callable[[], Awaitable[ResponseT]],
-        *,
-        chunk_index: int = 0,
-    ) -> ResponseT:
-        """Run `operation` or replay its stored response. An error leaves the key unused."""
-        if self.key is None:
-            return await operation()
 
-        connection = await uow.session.connection()
-        identity = {
-            "record_partner_id": caller.partner.id,
-            "record_is_test": caller.is_test,
-            "record_key": self.key,
-            "record_chunk_index": chunk_index,
+async def lock_keys(
+    uow: UnitOfWork, caller: Caller, keys: Collection[IdempotencyKey], *, chunk_index: int = 0
+) -> dict[IdempotencyKey, JsonObject | IdempotencyConflictError]:
+    """Wait for concurrent requests with these keys, and return the outcome of each used key."""
+    if not keys:
+        return {}
+    keys_by_value = {key.value: key for key in keys}
+    # Two keys with one checksum only wait for each other. The order prevents a deadlock.
+    lock_ids = {zlib.crc32(f"{caller.partner.id}{value}".encode()) for value in keys_by_value}
+    connection = await uow.session.connection()
+    await connection.execute(LOCK_KEYS, {"lock_ids": sorted(lock_ids)})
+    records = await connection.execute(
+        SELECT_RECORDS,
+        {
+            "partner_id": caller.partner.id,
+            "is_test": caller.is_test,
+            "keys": list(keys_by_value),
+            "chunk_index": chunk_index,
+            "now": uow.now(),
+        },
+    )
+    return {
+        keys_by_value[value]: response
+        if request_hash == keys_by_value[value].request_hash
+        else IdempotencyConflictError(f"Idempotency-Key {value!r} was used with another body")
+        for value, request_hash, response in records
+    }
+
+
+async def store_responses(
+    uow: UnitOfWork,
+    caller: Caller,
+    responses: Mapping[IdempotencyKey, Schema],
+    *,
+    chunk_index: int = 0,
+) -> None:
+    """Store the responses of locked keys. A refused request stores none, so its key stays unused."""
+    rows = [
+        {
+            "partner_id": caller.partner.id,
+            "is_test": caller.is_test,
+            "key": key.value,
+            "chunk_index": chunk_index,
+            "request_hash": key.request_hash,
+            "response": response.model_dump(mode="json"),
+            "expires_at": uow.now() + KEY_LIFETIME,
         }
-        now = uow.now()
-        claim = {"request_hash": self._body_hash, "expires_at": now + KEY_LIFETIME, "now": now}
-        if await connection.scalar(CLAIM_KEY, identity | claim):
-            response = await operation()
-            stored_response = {"response": response.model_dump(mode="json")}
-            await connection.execute(STORE_RESPONSE, identity | stored_response)
-            return response
-
-        record = (await connection.execute(SELECT_RECORD, identity)).one()
-        if record.request_hash != self._body_hash:
-            raise IdempotencyConflictError(
-                f"Idempotency-Key {self.key!r} was used with another body"
-            )
-        self.was_replayed = True
-        return response_class.model_validate(record.response)
+        for key, response in responses.items()
+    ]
+    if rows:
+        connection = await uow.session.connection()
+        await connection.execute(UPSERT_RECORD, rows)

@@ -2,8 +2,8 @@
 
 from datetime import datetime
 
-from sqlalchemy import Select, bindparam, select
-from sqlalchemy.orm import contains_eager
+from sqlalchemy import Select, and_, bindparam, select
+from sqlalchemy.orm import contains_eager, join, load_only
 
 from dropline.auth.caller import Caller
 from dropline.core.errors import InvalidInputError
@@ -29,14 +29,33 @@ STATUS_GROUP_CONDITIONS = {
     StatusGroup.COMPLETED: IS_DELIVERED,
     StatusGroup.FAILED_CANCELLED: IS_FAILED_OR_CANCELLED,
 }
-SELECT_TRACKED_DELIVERIES = (
-    select(Delivery)
-    .join(Delivery.assignee)
-    .options(contains_eager(Delivery.assignee))
-    .where(
-        Delivery.partner_id == bindparam("partner_id"),
-        IS_ACTIVE_AND_LIVE,
-        Rider.last_seen_at.is_not(None),
+# All that an unchanged poll reads: the last change time, and each delivery that has a position.
+SELECT_POLL_STATE = (
+    select(PartnerCounter.last_change_at, Delivery)
+    .outerjoin_from(
+        PartnerCounter,
+        join(Delivery, Rider, Delivery.assignee),
+        and_(
+            Delivery.partner_id == bindparam("partner_id"),
+            IS_ACTIVE_AND_LIVE,
+            Rider.last_seen_at.is_not(None),
+        ),
+    )
+    .where(PartnerCounter.partner_id == bindparam("partner_id"))
+    .options(
+        load_only(
+            Delivery.is_test,
+            Delivery.status,
+            Delivery.pickup_lat,
+            Delivery.pickup_lng,
+            Delivery.drop_lat,
+            Delivery.drop_lng,
+            Delivery.distance_km,
+            Delivery.eta_at,
+        ),
+        contains_eager(Delivery.assignee).load_only(
+            Rider.last_lat, Rider.last_lng, Rider.last_seen_at
+        ),
     )
 )
 
@@ -68,17 +87,22 @@ async def list_deliveries(
 async def _list_changes(
     uow: UnitOfWork, caller: Caller, query: DeliveryListQuery, updated_since: datetime
 ) -> DeliveryPage:
-    deliveries, next_cursor = await fetch_page(
-        uow.session,
-        _select_in_scope(caller, query).where(Delivery.updated_at > updated_since),
-        query,
-        order_by=[Delivery.updated_at],
-    )
+    last_change_at, positions = await _read_poll_state(uow, caller)
+    deliveries: list[Delivery] = []
+    next_cursor = None
+    if last_change_at > updated_since:
+        changes = _select_in_scope(caller, query).where(Delivery.updated_at > updated_since)
+        deliveries, next_cursor = await fetch_page(
+            uow.session,
+            changes.execution_options(populate_existing=True),
+            query,
+            order_by=[Delivery.updated_at],
+        )
     return DeliveryPage(
         items=[to_delivery_response(uow, caller, delivery) for delivery in deliveries],
         next_cursor=next_cursor,
         synced_at=deliveries[-1].updated_at if deliveries else updated_since,
-        courier_positions=[] if caller.is_test else await _list_courier_positions(uow, caller),
+        courier_positions=[] if caller.is_test else positions,
     )
 
 
@@ -89,11 +113,12 @@ async def _get_last_change_time(uow: UnitOfWork, caller: Caller) -> datetime:
     return result.one()
 
 
-async def _list_courier_positions(uow: UnitOfWork, caller: Caller) -> list[CourierPosition]:
-    deliveries = await uow.session.scalars(
-        SELECT_TRACKED_DELIVERIES, {"partner_id": caller.partner.id}
-    )
-    return [position for item in deliveries if (position := get_courier_position(uow, item))]
+async def _read_poll_state(
+    uow: UnitOfWork, caller: Caller
+) -> tuple[datetime, list[CourierPosition]]:
+    rows = (await uow.session.execute(SELECT_POLL_STATE, {"partner_id": caller.partner.id})).all()
+    positions = [get_courier_position(uow, delivery) for _, delivery in rows if delivery]
+    return rows[0].last_change_at, [position for position in positions if position]
 
 
 def _select_in_scope(caller: Caller, query: DeliveryListQuery) -> Select[Delivery]:

@@ -231,5 +231,5 @@ class IdempotencyRecord(Base):
     # A batch has one record for each chunk that it commits.
     chunk_index: Mapped[int] = mapped_column(primary_key=True)
     request_hash: Mapped[str]
-    response: Mapped[JsonObject | None]
+    response: Mapped[JsonObject]
     expires_at: Mapped[datetime] = mapped_column(index=True)

@@ -2,6 +2,8 @@
 
 from typing import Any
 
+from sqlalchemy import inspect
+
 from dropline.auth.caller import Caller
 from dropline.core.runtime import UnitOfWork
 from dropline.deliveries import estimates
@@ -58,9 +60,11 @@ def _get_fields(uow: UnitOfWork, delivery: Delivery) -> dict[str, Any]:
     )
     assignee_name = delivery.assignee.name if delivery.assignee else None
     position = get_courier_position(uow, delivery)
+    # Reading the loaded values directly is several times faster than by ORM attribute.
+    stored_values = inspect(delivery).dict
     public_url = uow.settings.public_url
     return {
-        **{name: getattr(delivery, name) for name in STORED_FIELDS},
+        **{name: stored_values.get(name) for name in STORED_FIELDS},
         "handoff_fee": (
             estimates.compute_fee(delivery.currency, delivery.distance_km, delivery.size)
             if can_hand_off

@@ -8,15 +8,15 @@ from dropline.core.dependencies import Uow
 from dropline.deliveries import (
     assignment,
     batches,
-    creation,
     editing,
+    group_commit,
     listing,
     proof,
     queries,
     search,
     transitions,
 )
-from dropline.deliveries.idempotency import IdempotentRequest
+from dropline.deliveries.idempotency import IdempotencyKey
 from dropline.deliveries.models import Delivery
 from dropline.deliveries.presentation import to_delivery_response
 from dropline.deliveries.requests import (
@@ -40,7 +40,8 @@ from dropline.deliveries.schemas import (
 
 router = APIRouter(tags=["Deliveries"])
 
-IdempotencyKey = Annotated[
+REPLAY_HEADERS = {"Idempotent-Replayed": "true"}
+IdempotencyKeyHeader = Annotated[
     str | None,
     Header(
         alias="Idempotency-Key",
@@ -64,16 +65,12 @@ async def create_delivery(
     caller: DeliveryWriter,
     body: DeliveryCreate,
     response: Response,
-    idempotency_key: IdempotencyKey = None,
+    idempotency_key: IdempotencyKeyHeader = None,
 ) -> DeliveryResponse:
     """Create a delivery. A live delivery counts against the plan's monthly limit."""
-
-    async def create_and_present() -> DeliveryResponse:
-        return to_delivery_response(uow, caller, await creation.create_delivery(uow, caller, body))
-
-    request = IdempotentRequest(idempotency_key, body.model_dump())
-    delivery = await request.run_once(uow, caller, DeliveryResponse, create_and_present)
-    _mark_replay(response, request)
+    key = IdempotencyKey.from_request(idempotency_key, body.model_dump())
+    delivery, is_replay = await group_commit.create_in_group(uow, caller, body, key)
+    response.headers.update(REPLAY_HEADERS if is_replay else {})
     return delivery
 
 
@@ -91,12 +88,12 @@ async def create_delivery_batch(
     caller: DeliveryWriter,
     body: DeliveryBatchCreate,
     response: Response,
-    idempotency_key: IdempotencyKey = None,
+    idempotency_key: IdempotencyKeyHeader = None,
 ) -> DeliveryResultList:
     """Create up to 1,000 deliveries. An invalid item gets an error and does not stop the others."""
-    request = IdempotentRequest(idempotency_key, body.items)
-    results = await batches.create_batch(uow, caller, body.items, request)
-    _mark_replay(response, request)
+    key = IdempotencyKey.from_request(idempotency_key, body.items)
+    results, is_replay = await batches.create_batch(uow, caller, body.items, key)
+    response.headers.update(REPLAY_HEADERS if is_replay else {})
     return results
 
 
@@ -197,8 +194,3 @@ async def find_customers(
 ) -> CustomerList:
     """Find up to three earlier customers by six or more digits of their phone."""
     return CustomerList(items=await search.find_customers(uow, caller, query.phone))
-
-
-def _mark_replay(response: Response, request: IdempotentRequest) -> None:
-    if request.was_replayed:
-        response.headers["Idempotent-Replayed"] = "true"

@@ -242,7 +242,7 @@ def upgrade() -> None:
         sa.Column("chunk_index", sa.Integer(), nullable=False),
         sa.Column("request_hash", sa.Text(), nullable=False),
         sa.Column(
-            "response", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+            "response", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
         ),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(

@@ -5,6 +5,7 @@ from collections import Counter
 import pytest
 
 from dropline.billing.models import Subscription
+from dropline.deliveries import group_commit
 from dropline.deliveries.models import Delivery
 from tests.support.database import count_rows, read_rows, update_partner, update_subscription
 
@@ -90,3 +91,31 @@ async def test_concurrent_mix_of_all_writes_never_deadlocks(
     assert [response.text for response in responses if response.status_code >= 500] == []
     [subscription] = await read_rows(runtime, Subscription)
     assert subscription.used_deliveries == await count_rows(runtime, Delivery)
+
+
+async def test_refused_create_does_not_affect_concurrent_ones(business):
+    responses = await asyncio.gather(
+        *(business.post_delivery(dropLat=0 if index == 3 else -34.9) for index in range(6))
+    )
+
+    assert [response.status_code for response in responses] == [201, 201, 201, 422, 201, 201]
+
+
+async def test_each_concurrent_create_receives_its_own_delivery(business):
+    names = [f"Customer {index}" for index in range(20)]
+
+    responses = await asyncio.gather(*(business.post_delivery(customerName=name) for name in names))
+
+    assert [response.json()["customerName"] for response in responses] == names
+
+
+async def test_no_create_is_acknowledged_when_its_transaction_fails(runtime, business, monkeypatch):
+    async def raise_error(*arguments):
+        raise RuntimeError("failure before commit")
+
+    monkeypatch.setattr(group_commit, "store_responses", raise_error)
+
+    responses = await asyncio.gather(*(business.post_delivery() for _ in range(5)))
+
+    assert {response.status_code for response in responses} == {500}
+    assert await count_rows(runtime, Delivery) == 0

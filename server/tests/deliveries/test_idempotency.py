@@ -32,6 +32,14 @@ async def test_simultaneous_requests_create_one_delivery(business):
     assert len({response.json()["id"] for response in responses}) == 1
 
 
+async def test_simultaneous_requests_of_two_callers_create_one_delivery(business, live_key_client):
+    clients = [business.owner, business.dispatcher, live_key_client]
+
+    responses = await asyncio.gather(*(post_with_key(business, client) for client in clients))
+
+    assert len({response.json()["id"] for response in responses}) == 1
+
+
 async def test_changed_body_answers_409(business):
     await post_with_key(business)
 
