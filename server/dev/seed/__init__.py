@@ -7,6 +7,7 @@ from dev.seed.business import create_demo
 from dev.seed.deliveries import seed_active_deliveries, seed_history
 from dev.seed.invoices import pay_past_invoices
 from dev.seed.shifts import seed_shifts
+from dev.seed.stores import seed_stores
 from dropline.core.runtime import Runtime
 
 HISTORY_DAYS = 66
@@ -16,6 +17,7 @@ STEPS = [
     seed_active_deliveries,
     pay_past_invoices,
     seed_shifts,
+    seed_stores,
     mark_old_alerts_read,
 ]
 
