@@ -3,7 +3,7 @@
 from datetime import datetime
 
 from sqlalchemy import Select, and_, bindparam, select
-from sqlalchemy.orm import contains_eager, join, load_only
+from sqlalchemy.orm import contains_eager, load_only
 
 from dropline.auth.caller import Caller
 from dropline.core.errors import InvalidInputError
@@ -29,18 +29,19 @@ STATUS_GROUP_CONDITIONS = {
     StatusGroup.COMPLETED: IS_DELIVERED,
     StatusGroup.FAILED_CANCELLED: IS_FAILED_OR_CANCELLED,
 }
-# All that an unchanged poll reads: the last change time, and each delivery that has a position.
+# An unchanged poll reads only the last change time and the assignees of active deliveries.
 SELECT_POLL_STATE = (
     select(PartnerCounter.last_change_at, Delivery)
     .outerjoin_from(
         PartnerCounter,
-        join(Delivery, Rider, Delivery.assignee),
+        Delivery,
         and_(
             Delivery.partner_id == bindparam("partner_id"),
             IS_ACTIVE_AND_LIVE,
-            Rider.last_seen_at.is_not(None),
+            Delivery.assignee_id.is_not(None),
         ),
     )
+    .outerjoin(Delivery.assignee)
     .where(PartnerCounter.partner_id == bindparam("partner_id"))
     .options(
         load_only(
