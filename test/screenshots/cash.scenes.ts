@@ -38,6 +38,15 @@ test('balances and history', async ({ page, openDemo, capture, network }) => {
   await capture('offline');
 });
 
+test('cash held by couriers', async ({ page, openDemo, capture }) => {
+  await openDemo();
+  await openCash(page);
+  await page.getByText('Cash with your riders').hover();
+  await page.mouse.wheel(0, 2000);
+  await page.getByText('Dropline couriers').waitFor();
+  await capture('couriers');
+});
+
 test('long name and large amounts', async ({ page, business, openApp, capture }) => {
   const longName = 'María de los Ángeles Etcheverry Goicoechea';
   await deliverCash(

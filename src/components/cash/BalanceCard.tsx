@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import Truck from 'lucide-react-native/icons/truck';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useSession } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/hooks';
@@ -8,9 +8,8 @@ import type { CashBalance, RiderCashBalance } from '../../services/api/generated
 import { spacing } from '../../theme';
 import { formatMoney } from '../../utils/money';
 import { formatQuantity } from '../../utils/text';
-import { AppText, Avatar, Button, Card, Chip, IconCircle, ListRow, Row } from '../shared';
+import { AppText, Avatar, Button, Card, Chip, IconCircle, ListRow } from '../shared';
 import { CashFigures } from './CashFigures';
-import { ShortfallChip } from './ShortfallChip';
 
 interface BalanceCardProps {
   /** A balance without a rider is that of the platform's couriers. */
@@ -40,31 +39,25 @@ export function BalanceCard({ balance, onSettle }: BalanceCardProps) {
         onPress={isSettled ? undefined : openDeliveries}
       />
       <CashFigures amounts={balance} />
-      <Row wraps>
-        <ShortfallChip amount={balance.shortfall} />
-        {rider && !isSettled && (
-          <View style={styles.action}>
-            <Button
-              label={`Settle ${outstanding}`}
-              accessibilityLabel={`Settle ${outstanding} with ${holderName}`}
-              variant="secondary"
-              size="small"
-              requiresNetwork
-              onPress={() => onSettle(rider)}
-            />
-          </View>
-        )}
-        {!rider && !isSettled && (
-          <AppText variant="caption" isMuted>
-            Dropline pays this to you and records it here.
-          </AppText>
-        )}
-      </Row>
+      {rider && !isSettled && (
+        <Button
+          label={`Settle ${outstanding}`}
+          accessibilityLabel={`Settle ${outstanding} with ${holderName}`}
+          variant="secondary"
+          size="small"
+          requiresNetwork
+          onPress={() => onSettle(rider)}
+        />
+      )}
+      {!rider && !isSettled && (
+        <AppText variant="caption" isMuted>
+          Dropline pays this to you and records it here.
+        </AppText>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.sm },
-  action: { flexGrow: 1 },
 });

@@ -2,11 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { useSession } from '../../hooks/useSession';
 import { colors, radii, spacing } from '../../theme';
-import { formatMoney } from '../../utils/money';
+import { formatMoney, isPositiveAmount } from '../../utils/money';
 import { AppText } from '../shared';
+import { ShortfallLabel } from './ShortfallLabel';
 
 interface CashFiguresProps {
-  amounts: { expected: string; collected: string; remitted: string };
+  amounts: { expected: string; collected: string; remitted: string; shortfall: string };
 }
 
 const FIGURE_LABELS = [
@@ -27,6 +28,11 @@ export function CashFigures({ amounts }: CashFiguresProps) {
           <AppText variant="bodyStrong">{formatMoney(amounts[name], partner.currency)}</AppText>
         </View>
       ))}
+      {isPositiveAmount(amounts.shortfall) && (
+        <View style={styles.shortfall}>
+          <ShortfallLabel amount={amounts.shortfall} />
+        </View>
+      )}
     </View>
   );
 }
@@ -39,6 +45,12 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     borderRadius: radii.input,
     backgroundColor: colors.background,
+  },
+  shortfall: {
+    width: '100%',
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
   },
   figure: { flexGrow: 1, gap: 2 },
 });

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Banknote from 'lucide-react-native/icons/banknote';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -60,8 +59,6 @@ export function SettleSheet({ balance, onClose }: SettleSheetProps) {
     <Sheet
       title={`Settle with ${riderName}`}
       message={`${formatMoney(outstanding, currency)} collected on ${deliveryCount}. Count the cash before you confirm: this can’t be undone.`}
-      icon={Banknote}
-      tone="warning"
       onClose={onClose}
       isDismissible={!mutation.isPending}
       footer={

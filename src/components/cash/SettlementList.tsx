@@ -1,3 +1,4 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Truck from 'lucide-react-native/icons/truck';
 import { StyleSheet } from 'react-native';
@@ -6,12 +7,11 @@ import { useCashSettlementsQuery } from '../../hooks/useCash';
 import { useTimeZone } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { CashSettlementResponse } from '../../services/api/generated/endpoints.schemas';
-import { spacing } from '../../theme';
+import { colors, spacing } from '../../theme';
 import { formatQuantity, joinParts } from '../../utils/text';
 import { formatDateTime } from '../../utils/time';
 import { AppText, Avatar, Card, EmptyState, IconCircle, ListRow, QueryList } from '../shared';
 import { CashFigures } from './CashFigures';
-import { ShortfallChip } from './ShortfallChip';
 
 function SettlementCard({ settlement }: { settlement: CashSettlementResponse }) {
   const navigation = useAppNavigation();
@@ -30,7 +30,7 @@ function SettlementCard({ settlement }: { settlement: CashSettlementResponse }) 
           formatQuantity(settlement.deliveryCount, 'delivery', 'deliveries'),
         )}
         leading={riderId ? <Avatar name={holderName} /> : <IconCircle icon={Truck} tone="info" />}
-        trailing={<ShortfallChip amount={settlement.shortfall} />}
+        trailing={<ChevronRight size={18} color={colors.textMuted} />}
       />
       <CashFigures amounts={settlement} />
       {note !== '' && <AppText>{note}</AppText>}

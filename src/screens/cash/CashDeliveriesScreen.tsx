@@ -1,7 +1,7 @@
 import Banknote from 'lucide-react-native/icons/banknote';
 import { StyleSheet, View } from 'react-native';
 
-import { ShortfallChip } from '../../components/cash/ShortfallChip';
+import { ShortfallLabel } from '../../components/cash/ShortfallLabel';
 import {
   AppText,
   Card,
@@ -16,7 +16,8 @@ import { useSession } from '../../hooks/useSession';
 import { useAppNavigation, useRouteParams } from '../../navigation/hooks';
 import type { CashDelivery } from '../../services/api/generated/endpoints.schemas';
 import { spacing } from '../../theme';
-import { formatMoney } from '../../utils/money';
+import { formatReference } from '../../utils/deliveryLabels';
+import { formatMoney, isPositiveAmount } from '../../utils/money';
 import { joinParts } from '../../utils/text';
 import { formatDateTime } from '../../utils/time';
 
@@ -30,11 +31,14 @@ function CashDeliveryCard({ delivery }: { delivery: CashDelivery }) {
     >
       <ListRow
         title={delivery.customerName}
-        subtitle={joinParts(delivery.reference, formatDateTime(delivery.completedAt, timeZone))}
+        subtitle={joinParts(
+          formatReference(delivery.reference),
+          formatDateTime(delivery.completedAt, timeZone),
+        )}
         trailing={
           <View style={styles.amount}>
             <AppText variant="subheading">{formatMoney(delivery.collected, currency)}</AppText>
-            <ShortfallChip amount={delivery.shortfall} />
+            {isPositiveAmount(delivery.shortfall) && <ShortfallLabel amount={delivery.shortfall} />}
           </View>
         }
       />
@@ -68,5 +72,5 @@ export function CashDeliveriesScreen() {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.xs },
-  amount: { alignItems: 'flex-end', gap: spacing.xs },
+  amount: { alignItems: 'flex-end', gap: 2 },
 });
