@@ -7,6 +7,7 @@ POST /hooks/NAME receives a webhook, GET /hooks/NAME lists what arrived, and PUT
 import asyncio
 import os
 from collections import defaultdict, deque
+from contextlib import suppress
 from dataclasses import dataclass, field
 from datetime import UTC, datetime
 from pathlib import Path
@@ -52,7 +53,9 @@ class Hook:
 class WebhookReceiver:
     def __init__(self) -> None:
         self.hooks: defaultdict[str, Hook] = defaultdict(Hook)
+        self._is_released = asyncio.Event()
         self.app = web.Application()
+        self.app.on_shutdown.append(self._release_requests)
         self.app.router.add_get("/", self._render_page)
         self.app.router.add_post("/hooks/{name}", self._receive_webhook)
         self.app.router.add_get("/hooks/{name}", self._list_requests)
@@ -69,9 +72,14 @@ class WebhookReceiver:
                 received_at=datetime.now(UTC),
             )
         )
-        await asyncio.sleep(answer.delay_seconds)
+        with suppress(TimeoutError):
+            await asyncio.wait_for(self._is_released.wait(), answer.delay_seconds)
         text = answer.text or f"The receiver answered {answer.status_code}"
         return web.Response(status=answer.status_code, text=text, headers=answer.headers)
+
+    async def _release_requests(self, _: web.Application) -> None:
+        """Answer the delayed requests at once, so that they do not hold up the shutdown."""
+        self._is_released.set()
 
     async def _list_requests(self, request: web.Request) -> web.Response:
         items = list(self.hooks[request.match_info["name"]].requests)
@@ -94,7 +102,7 @@ def main() -> None:
     receiver = WebhookReceiver()
     # The demo data's endpoint is on the page before its first event.
     receiver.hooks["demo"] = Hook()
-    web.run_app(receiver.app, host="127.0.0.1", port=RECEIVER_PORT, print=None, shutdown_timeout=1)
+    web.run_app(receiver.app, host="127.0.0.1", port=RECEIVER_PORT, print=None)
 
 
 if __name__ == "__main__":

@@ -5,6 +5,12 @@ from datetime import UTC, datetime, timedelta
 from dev.seed.alerts import mark_old_alerts_read
 from dev.seed.business import create_demo
 from dev.seed.deliveries import seed_active_deliveries, seed_history
+from dev.seed.integrations import (
+    seed_api_keys,
+    seed_request_log,
+    seed_webhook_attempts,
+    seed_webhook_endpoints,
+)
 from dev.seed.invoices import pay_past_invoices
 from dev.seed.shifts import seed_shifts
 from dev.seed.stores import seed_stores
@@ -13,8 +19,12 @@ from dropline.core.runtime import Runtime
 HISTORY_DAYS = 66
 
 STEPS = [
+    seed_api_keys,
     seed_history,
+    seed_webhook_endpoints,
     seed_active_deliveries,
+    seed_webhook_attempts,
+    seed_request_log,
     pay_past_invoices,
     seed_shifts,
     seed_stores,

@@ -4,9 +4,9 @@ import { useNow } from '../../hooks/useNow';
 import { useTimeZone } from '../../hooks/useSession';
 import type { ApiKeyResponse } from '../../services/api/generated/endpoints.schemas';
 import { joinParts } from '../../utils/text';
-import { formatDate, formatRelativeTime, MINUTE_MS } from '../../utils/time';
+import { formatDate, MINUTE_MS } from '../../utils/time';
 import { AppText, Card, Chip, Row } from '../shared';
-import { ENV_CHIPS, formatKeyPrefix } from './developerLabels';
+import { ENV_CHIPS, formatAge, formatKeyPrefix } from './developerLabels';
 
 interface ApiKeyCardProps {
   apiKey: ApiKeyResponse;
@@ -18,7 +18,7 @@ export function ApiKeyCard({ apiKey, onPress }: ApiKeyCardProps) {
   const now = useNow(MINUTE_MS);
   const { name, env, prefix, createdAt, lastUsedAt, revokedAt } = apiKey;
   const isRevoked = revokedAt !== null;
-  const lastUse = lastUsedAt ? `last used ${formatRelativeTime(lastUsedAt, now)}` : 'never used';
+  const lastUse = lastUsedAt ? `last used ${formatAge(lastUsedAt, now)}` : 'never used';
 
   return (
     <Card onPress={isRevoked ? undefined : onPress}>

@@ -3,9 +3,15 @@ import { StyleSheet } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import type { WebhookResponse } from '../../services/api/generated/endpoints.schemas';
 import { joinParts } from '../../utils/text';
-import { formatRelativeTime, MINUTE_MS } from '../../utils/time';
+import { MINUTE_MS } from '../../utils/time';
 import { AppText, Card, Chip, Row } from '../shared';
-import { formatEventSelection, getEndpointChip, getLastAttempt, splitUrl } from './developerLabels';
+import {
+  formatAge,
+  formatEventSelection,
+  getEndpointChip,
+  getLastAttempt,
+  splitUrl,
+} from './developerLabels';
 
 interface WebhookCardProps {
   endpoint: WebhookResponse;
@@ -17,7 +23,7 @@ function formatLastAttempt(endpoint: WebhookResponse, nowMs: number): string {
   if (!attempt) {
     return 'nothing sent yet';
   }
-  return `${attempt.hasSucceeded ? 'delivered' : 'failed'} ${formatRelativeTime(attempt.at, nowMs)}`;
+  return `${attempt.hasSucceeded ? 'delivered' : 'failed'} ${formatAge(attempt.at, nowMs)}`;
 }
 
 export function WebhookCard({ endpoint, onPress }: WebhookCardProps) {

@@ -8,7 +8,7 @@ import type {
 } from '../../services/api/generated/endpoints.schemas';
 import type { Tone } from '../../theme';
 import { formatQuantity } from '../../utils/text';
-import { getEpochMs } from '../../utils/time';
+import { formatRelativeTime, getEpochMs } from '../../utils/time';
 import type { Option } from '../shared';
 
 export interface ChipAppearance {
@@ -57,6 +57,11 @@ export const FAILURE_TEXTS: Record<WebhookFailure, { label: string; explanation:
 
 export function formatKeyPrefix(env: ApiKeyEnv, prefix: string): string {
   return `dl_${env}_${prefix}`;
+}
+
+/** `nowMs` ticks once a minute, so a fresh timestamp can be later than it. */
+export function formatAge(timestamp: string, nowMs: number): string {
+  return formatRelativeTime(Math.min(getEpochMs(timestamp), nowMs), nowMs);
 }
 
 export function formatEventSelection(events: readonly DeliveryEventType[]): string {
