@@ -1,6 +1,7 @@
 """An order as its source gave it, before it is known to be a valid delivery."""
 
 import hashlib
+import re
 import unicodedata
 from dataclasses import dataclass, field
 from datetime import datetime
@@ -15,6 +16,7 @@ from dropline.deliveries.models import ParcelSize
 from dropline.partners.models import DeliveryMode
 
 MAX_DRAFT_TEXT_LENGTH = 2000
+CONTROL_CHARACTERS = re.compile(r"[\x00-\x08\x0e-\x1b\x7f\u200b\ufeff]")
 
 
 class ReviewReason(StrEnum):
@@ -45,8 +47,8 @@ class SkipReason(StrEnum):
 
 
 def clean_text(text: str) -> str:
-    """Collapse white space, and drop the NUL character, which PostgreSQL cannot store."""
-    words = unicodedata.normalize("NFC", text).replace("\x00", "").split()
+    """Collapse white space and drop control characters. PostgreSQL cannot store NUL."""
+    words = CONTROL_CHARACTERS.sub("", unicodedata.normalize("NFC", text)).split()
     return " ".join(words)[:MAX_DRAFT_TEXT_LENGTH]
 
 

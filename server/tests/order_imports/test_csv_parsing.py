@@ -56,7 +56,7 @@ def test_amount_spellings(cell):
 
 
 @pytest.mark.parametrize(
-    "cell", ["-5", "(5)", "1,2,3", "12.3456", "1e3", "5k", "10%", "paid", "#REF!"]
+    "cell", ["-5", "(5)", "1,2,3", "12.3456", "1e3", "5k", "10%", "paid", "#REF!", "NaN"]
 )
 def test_invalid_amount_is_an_issue(cell):
     assert [issue.field for issue in parse_cell("Cash", cell).issues] == ["codAmount"]

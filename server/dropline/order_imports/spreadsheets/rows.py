@@ -25,8 +25,8 @@ from dropline.partners.models import DeliveryMode, Partner
 
 ValueT = TypeVar("ValueT")
 
-EMPTY_MARKERS = {"-", "--", "–", "—", "n/a", "na", "null", "nan", "none"}
-FORMULA_ERROR = re.compile(r"#(N/A|REF!|VALUE!|NAME\?|DIV/0!|NUM!|ERROR!|#+)")
+EMPTY_MARKERS = {"-", "--", "–", "—", "n/a", "na", "null", "none"}
+FORMULA_ERROR = re.compile(r"#(N/A|REF!|VALUE!|NAME\?|DIV/0!|NUM!|ERROR!|#+)|NaN")
 MAX_QUOTED_LENGTH = 60
 SIZES = {
     **{size.casefold(): size for size in ParcelSize},
@@ -170,5 +170,5 @@ class RowParser:
     def _get_text(self, field: CsvField) -> str:
         text = self._row.get_cell(self._format.mapping.get(field))
         is_name = field in {CsvField.CUSTOMER_NAME, CsvField.CUSTOMER_LAST_NAME}
-        # Na and Nan are also people's names.
+        # Na is also a name.
         return "" if text.casefold() in EMPTY_MARKERS and not (is_name and text.isalpha()) else text

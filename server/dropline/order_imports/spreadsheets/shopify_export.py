@@ -3,6 +3,7 @@
 from dropline.order_imports.drafts import format_item, join_parts
 from dropline.order_imports.spreadsheets.columns import normalize_column_name
 from dropline.order_imports.spreadsheets.tables import Row, Table
+from dropline.order_imports.spreadsheets.values import remove_zero_decimals
 from dropline.order_imports.stores.shopify import format_reference, has_cash_gateway
 
 IDENTIFYING_COLUMNS = {"name", "lineitemname", "lineitemquantity"}
@@ -51,7 +52,10 @@ def _merge_records(records: list[Record]) -> list[str]:
         return next(filter(None, values), "")
 
     items = [
-        format_item(record.get("lineitemname", ""), record.get("lineitemquantity", "1"))
+        format_item(
+            record.get("lineitemname", ""),
+            remove_zero_decimals(record.get("lineitemquantity", "1")),
+        )
         for record in records
         if record.get("lineitemrequiresshipping", "").casefold() != "false"
     ]

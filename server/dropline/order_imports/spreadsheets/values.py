@@ -55,17 +55,21 @@ DEFAULT_DATES = (datetime(2000, 1, 1, 0), datetime(2004, 3, 3, 1))  # noqa: DTZ0
 YEAR_RANGE = range(2000, 2200)
 
 
+def remove_zero_decimals(text: str) -> str:
+    """Undo the "12.0" or "12,00" of a column that was formatted as numbers."""
+    return re.sub(r"^(\+?\d+)[.,]00?$", r"\1", text)
+
+
 def parse_identifier(text: str) -> str:
     if SCIENTIFIC_NOTATION.fullmatch(text):
         raise CellError(SHORTENED_CAUSE)
-    return text
+    return remove_zero_decimals(text)
 
 
 def parse_phone(text: str) -> str:
     if SCIENTIFIC_NOTATION.fullmatch(text):
         raise CellError(SHORTENED_CAUSE, ReviewReason.INVALID_PHONE)
-    # A column formatted as numbers adds decimals, which are not digits of the phone.
-    return re.sub(r"^(\+?\d{7,})[.,]0+$", r"\1", text)
+    return remove_zero_decimals(text)
 
 
 def parse_coordinate(text: str, *, limit: int) -> float:
