@@ -13,7 +13,11 @@ function getLastRange() {
   return Object.fromEntries(server.getRequests('GET /analytics').at(-1)!.query);
 }
 
-async function pickDate(user: Awaited<ReturnType<typeof renderApp>>['user'], label: RegExp, date: string) {
+async function pickDate(
+  user: Awaited<ReturnType<typeof renderApp>>['user'],
+  label: RegExp,
+  date: string,
+) {
   await user.press(screen.getByRole('button', { name: label }));
   fireEvent(screen.getByTestId('date-time-picker'), 'confirm', new Date(`${date}T15:00:00Z`));
 }
@@ -96,7 +100,9 @@ test('the export shares the CSV of the shown range', async () => {
 
   const fileName = 'deliveries-2027-03-09-to-2027-03-10.csv';
   await waitFor(() =>
-    expect(services.sharing.sharedFiles).toEqual([{ fileName, content: server.areas.analytics.csv }]),
+    expect(services.sharing.sharedFiles).toEqual([
+      { fileName, content: server.areas.analytics.csv },
+    ]),
   );
 });
 
