@@ -3,15 +3,15 @@
 from datetime import timedelta
 from uuid import UUID
 
-import jwt
 from sqlalchemy import delete
 
-from dropline.auth.access_tokens import ALGORITHM, issue_access_token, load_signing_key
+from dropline.auth.access_tokens import issue_access_token
 from dropline.auth.models import LoginSession
 from dropline.auth.schemas import TokenPair
 from dropline.core.database import generate_id
 from dropline.core.errors import UnauthenticatedError
 from dropline.core.runtime import UnitOfWork
+from dropline.core.signed_tokens import read_claims, sign_claims
 from dropline.members.audit import record_own_action
 from dropline.members.models import Member
 
@@ -69,13 +69,12 @@ def _issue_tokens(uow: UnitOfWork, login_session: LoginSession) -> TokenPair:
     claims = {"sid": str(login_session.id), "generation": login_session.generation}
     return TokenPair(
         access_token=issue_access_token(uow.runtime, login_session.member_id),
-        refresh_token=jwt.encode(claims, load_signing_key(uow.settings, KEY_PURPOSE), ALGORITHM),
+        refresh_token=sign_claims(uow.runtime, KEY_PURPOSE, claims),
     )
 
 
 def _decode_refresh_token(uow: UnitOfWork, refresh_token: str) -> tuple[UUID, int]:
-    try:
-        claims = jwt.decode(refresh_token, load_signing_key(uow.settings, KEY_PURPOSE), [ALGORITHM])
-    except jwt.InvalidTokenError as error:
-        raise UnauthenticatedError("refreshToken is not a refresh token") from error
+    claims = read_claims(uow.runtime, KEY_PURPOSE, refresh_token)
+    if claims is None:
+        raise UnauthenticatedError("refreshToken is not a refresh token")
     return UUID(claims["sid"]), claims["generation"]

@@ -92,7 +92,7 @@ async def store_responses(
     *,
     chunk_index: int = 0,
 ) -> None:
-    """Store the responses of locked keys. A refused request stores none, so its key stays unused."""
+    """Store the responses of locked keys. A refused request leaves its key unused."""
     rows = [
         {
             "partner_id": caller.partner.id,
