@@ -1,5 +1,6 @@
 """Serves the rider portal and the tracking page, whose addresses are credentials."""
 
+from functools import cache
 from typing import Any
 
 from fastapi import APIRouter, Request, Response
@@ -21,6 +22,7 @@ async def get_static_file(request: Request, path: str) -> Response:
     return response
 
 
+@cache
 def render_icon(name: str, size: int = 20) -> str:
     return lucide(name, size=size, aria_hidden="true")
 

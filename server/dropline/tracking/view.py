@@ -42,7 +42,7 @@ OUTCOMES = {
     ),
 }
 PROGRESS_DESCRIPTIONS = {
-    DeliveryStatus.CREATED: "Your order is being prepared.",
+    DeliveryStatus.CREATED: "Follow your order here once it’s on the way.",
     DeliveryStatus.ASSIGNED: "A rider will pick up your order.",
     DeliveryStatus.PICKED_UP: "The rider has your order and leaves soon.",
     DeliveryStatus.IN_TRANSIT: "Your order is on the way.",
@@ -118,7 +118,7 @@ def _describe_arrival(
         minutes = math.ceil((position.live_eta_at - now) / timedelta(minutes=1))
         return f"Arriving in {minutes} min" if minutes > 1 else "Arriving now"
     if delivery.eta_at < now:
-        return "Running a little late"
+        return "Running late"
     return f"{'Scheduled for' if delivery.scheduled_at else 'Arriving by'} {promised_time}"
 
 

@@ -6,7 +6,7 @@ const MESSAGES_BY_CODE = {
   invalid_transition: 'This stop has changed in the meantime.',
   decline_not_allowed: 'You can’t decline a job after picking it up.',
   proof_required: 'Enter who received it, or take a photo.',
-  pin_required: 'Ask the customer for the PIN on their tracking page.',
+  pin_required: 'Ask the customer for their PIN.',
   pin_locked: 'Too many wrong PINs. Call the shop, or mark the stop as failed.',
   invalid_photo: 'That photo can’t be read. Take another one.',
   payload_too_large: 'That photo is too large. The limit is 15 MB and 50 megapixels.',

@@ -7,6 +7,7 @@ import { hasCash } from './stopCard.js';
 const deliverSheet = new Sheet('deliver-sheet');
 const failSheet = new Sheet('fail-sheet');
 const declineSheet = new Sheet('decline-sheet');
+const uploadedPhotos = new WeakSet();
 
 /**
  * The handlers of a card's buttons, by `data-action`. `save(sendRequest, successMessage)` performs
@@ -37,8 +38,10 @@ function openDeliverSheet(stop, save) {
 }
 
 async function deliverStop(stop, { file, recipientName, codCollected, pin }) {
-  if (file.size > 0) {
+  // A second attempt, as after a wrong PIN, does not send the photo again.
+  if (file.size > 0 && !uploadedPhotos.has(file)) {
     await uploadStopPhoto(stop, file);
+    uploadedPhotos.add(file);
   }
   return changeStopStatus(stop, {
     status: 'delivered',

@@ -214,6 +214,7 @@ svg {
   gap: 8px;
   padding: 32px 24px 48px;
   text-align: center;
+  text-wrap: balance;
 }
 
 .notice :is(h1, h2) {

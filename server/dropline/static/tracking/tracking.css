@@ -68,12 +68,13 @@ main {
   flex: 1;
   flex-direction: column;
   gap: 16px;
-  padding: 20px 20px calc(16px + env(safe-area-inset-bottom));
+  padding: calc(20px + env(safe-area-inset-top)) 20px calc(16px + env(safe-area-inset-bottom));
   background: var(--surface);
 }
 
 .map:not([hidden]) ~ main {
   margin-top: -28px;
+  padding-top: 20px;
   border-radius: 28px 28px 0 0;
   box-shadow: 0 -4px 16px rgb(0 0 0 / 7%);
 }

@@ -27,7 +27,15 @@
 
 {% call sheet("deliver-sheet", "Finish delivery", "Confirm delivery") %}
 {% call field("pin", "Customer’s 4-digit PIN", "requiresPin") %}
-<input id="pin" name="pin" class="pin-input" inputmode="numeric" maxlength="4" autocomplete="off" />
+<input
+  id="pin"
+  name="pin"
+  class="pin-input"
+  inputmode="numeric"
+  maxlength="4"
+  autocomplete="off"
+  placeholder="––––"
+/>
 {% endcall %}
 {% call field("codCollected", "Cash collected", "hasCash") %}
 <input id="codCollected" name="codCollected" inputmode="decimal" maxlength="12" autocomplete="off" />
@@ -42,7 +50,7 @@
   autocapitalize="words"
 />
 {% endcall %}
-{% call field("file", "Photo (optional with a name)") %}
+{% call field("file", "Photo (optional)") %}
 <div class="row photo-picker">
   <img id="photo-preview" alt="Your photo" hidden />
   {{ icon("camera") }}
