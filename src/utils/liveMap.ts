@@ -12,7 +12,7 @@ import { formatRelativeTime } from './time';
 export interface Assignee {
   id: string;
   name: string;
-  /** Null for a platform courier. */
+  isCourier: boolean;
   phone: string | null;
   position: Pick<CourierPosition, 'lat' | 'lng' | 'seenAt'> | undefined;
   deliveries: DeliveryResponse[];
@@ -37,7 +37,8 @@ export function listAssignees(
   const assignees = new Map<string, Assignee>();
   for (const rider of riders.filter(({ onShift }) => onShift)) {
     const { id, name, phone } = rider;
-    assignees.set(id, { id, name, phone, position: getRiderPosition(rider), deliveries: [] });
+    const position = getRiderPosition(rider);
+    assignees.set(id, { id, name, isCourier: false, phone, position, deliveries: [] });
   }
   for (const delivery of deliveries) {
     const id = getAssigneeId(delivery);
@@ -47,6 +48,7 @@ export function listAssignees(
       assignees.set(id, {
         id,
         name,
+        isCourier: delivery.riderId === null,
         phone: riders.find(rider => rider.id === id)?.phone ?? null,
         position: positions[delivery.id] ?? listed?.position,
         deliveries: [...(listed?.deliveries ?? []), delivery],

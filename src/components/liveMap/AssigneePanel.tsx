@@ -20,7 +20,7 @@ interface AssigneePanelProps {
 
 export function AssigneePanel({ assignee, now, onClose }: AssigneePanelProps) {
   const navigation = useAppNavigation();
-  const { name, phone, deliveries } = assignee;
+  const { name, isCourier, phone, deliveries } = assignee;
 
   return (
     <>
@@ -31,7 +31,7 @@ export function AssigneePanel({ assignee, now, onClose }: AssigneePanelProps) {
             {name}
           </AppText>
           <AppText variant="caption" isMuted>
-            {joinParts(phone ? 'Rider' : 'Courier', describePositionAge(assignee, now))}
+            {joinParts(isCourier ? 'Courier' : 'Rider', describePositionAge(assignee, now))}
           </AppText>
         </View>
         {phone !== null && (

@@ -44,7 +44,7 @@ function EmptyOverview() {
 }
 
 function AssigneeButton({ assignee, onPress }: { assignee: Assignee; onPress: () => void }) {
-  const { name, phone, position, deliveries } = assignee;
+  const { name, isCourier, position, deliveries } = assignee;
   const load = deliveries.length > 0 ? formatQuantity(deliveries.length, 'stop') : 'Free';
   return (
     <Touchable aria-label={`Show ${name}, ${load}`} onPress={onPress} style={styles.assignee}>
@@ -52,7 +52,7 @@ function AssigneeButton({ assignee, onPress }: { assignee: Assignee; onPress: ()
       <View>
         <AppText variant="bodyStrong">{getFirstName(name)}</AppText>
         <AppText variant="caption" isMuted>
-          {joinParts(phone === null && 'Courier', load)}
+          {joinParts(isCourier && 'Courier', load)}
         </AppText>
       </View>
     </Touchable>
