@@ -25,21 +25,22 @@ const MAX_FIT_ZOOM = 16;
 
 function LeafletMarker({ map, marker }: { map: L.Map; marker: MapMarker }) {
   const [element] = useState(() => document.createElement('div'));
-  const { lat, lng, kind, label, accessibilityLabel, onPress } = marker;
+  const { lat, lng, kind, label, compact, accessibilityLabel, onPress } = marker;
+  const { width, height } = getMarkerSize(marker);
+  const zIndex = getMarkerZIndex(marker);
 
   useEffect(() => {
-    const { width, height } = getMarkerSize(label);
     const layer = L.marker([lat, lng], {
       icon: L.divIcon({ html: element, className: '', iconSize: [width, height] }),
       keyboard: false,
-      zIndexOffset: getMarkerZIndex(kind) * 1000,
+      zIndexOffset: zIndex * 1000,
     }).addTo(map);
     return () => void layer.remove();
-  }, [map, element, lat, lng, kind, label]);
+  }, [map, element, lat, lng, width, height, zIndex]);
 
   return createPortal(
     <div role={onPress ? 'button' : 'img'} aria-label={accessibilityLabel} onClick={onPress}>
-      <MapMarkerIcon kind={kind} label={label} />
+      <MapMarkerIcon kind={kind} label={label} compact={compact} />
     </div>,
     element,
   );

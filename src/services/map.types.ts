@@ -13,6 +13,8 @@ export interface MapMarker extends Coordinates {
   accessibilityLabel: string;
   /** Short caption under the marker, such as a rider's name or a reference. */
   label?: string;
+  /** Draws a small disc in place of the icon, for a map with many markers. */
+  compact?: { color: string; initials?: string };
   onPress?: () => void;
 }
 

@@ -5,8 +5,10 @@ import type {
 } from '../services/api/generated/endpoints.schemas';
 import type { DeliveryFeed } from '../services/query/deliveryFeed';
 import type { Coordinates } from '../services/map.types';
-import { getAssigneeName } from './deliveryTiming';
-import { formatRelativeTime } from './time';
+import { getAssigneeName, isScheduledForLater } from './deliveryTiming';
+import { formatRelativeTime, getEpochMs, MINUTE_MS } from './time';
+
+const MAX_RECENT_POSITION_AGE_MS = 2 * MINUTE_MS;
 
 /** An own rider who is on shift or has stops, or a platform courier with one of our deliveries. */
 export interface Assignee {
@@ -56,6 +58,14 @@ export function listAssignees(
     }
   }
   return [...assignees.values()].sort((first, second) => first.name.localeCompare(second.name));
+}
+
+export function needsAssignee(delivery: DeliveryResponse, now: number): boolean {
+  return getAssigneeName(delivery) === null && !isScheduledForLater(delivery, now);
+}
+
+export function hasRecentPosition({ position }: Assignee, now: number): boolean {
+  return !!position && now - getEpochMs(position.seenAt) < MAX_RECENT_POSITION_AGE_MS;
 }
 
 export function describePositionAge({ position }: Assignee, now: number): string {

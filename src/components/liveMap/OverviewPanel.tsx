@@ -5,8 +5,13 @@ import { useHasPermission } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { DeliveryResponse } from '../../services/api/generated/endpoints.schemas';
 import { colors, radii, spacing } from '../../theme';
-import { getAssigneeName, getDelayMs, isScheduledForLater } from '../../utils/deliveryTiming';
-import type { Assignee } from '../../utils/liveMap';
+import { getDelayMs } from '../../utils/deliveryTiming';
+import {
+  describePositionAge,
+  hasRecentPosition,
+  needsAssignee,
+  type Assignee,
+} from '../../utils/liveMap';
 import { formatCount, formatQuantity, getFirstName, joinParts } from '../../utils/text';
 import { AppText, Avatar, Button, Chip, IconCircle, Row, Touchable } from '../shared';
 import { MAX_DELIVERY_MARKER_COUNT } from './liveMapMarkers';
@@ -16,6 +21,12 @@ interface OverviewPanelProps {
   assignees: Assignee[];
   now: number;
   onSelect: (assigneeId: string) => void;
+}
+
+interface AssigneeButtonProps {
+  assignee: Assignee;
+  now: number;
+  onPress: () => void;
 }
 
 function EmptyOverview() {
@@ -29,7 +40,7 @@ function EmptyOverview() {
           <AppText role="heading" variant="subheading">
             Nothing on the road
           </AppText>
-          <AppText isMuted>Active deliveries and riders on shift appear here.</AppText>
+          <AppText isMuted>Deliveries and riders appear here.</AppText>
         </View>
       </Row>
       {canCreate && (
@@ -43,16 +54,27 @@ function EmptyOverview() {
   );
 }
 
-function AssigneeButton({ assignee, onPress }: { assignee: Assignee; onPress: () => void }) {
-  const { name, isCourier, position, deliveries } = assignee;
+function AssigneeButton({ assignee, now, onPress }: AssigneeButtonProps) {
+  const { name, isCourier, deliveries } = assignee;
+  const positionAge = describePositionAge(assignee, now);
   const load = deliveries.length > 0 ? formatQuantity(deliveries.length, 'stop') : 'Free';
   return (
-    <Touchable aria-label={`Show ${name}, ${load}`} onPress={onPress} style={styles.assignee}>
-      <Avatar name={name} size={36} tone={position ? 'accent' : 'neutral'} />
+    <Touchable
+      aria-label={`Show ${name}, ${load}, ${positionAge}`}
+      onPress={onPress}
+      style={styles.assignee}
+    >
+      <Avatar
+        name={name}
+        size={36}
+        tone={hasRecentPosition(assignee, now) ? 'accent' : 'neutral'}
+      />
       <View>
-        <AppText variant="bodyStrong">{getFirstName(name)}</AppText>
+        <AppText variant="bodyStrong">
+          {joinParts(getFirstName(name), isCourier && 'courier')}
+        </AppText>
         <AppText variant="caption" isMuted>
-          {joinParts(isCourier && 'Courier', load)}
+          {joinParts(load, positionAge)}
         </AppText>
       </View>
     </Touchable>
@@ -64,9 +86,7 @@ export function OverviewPanel({ deliveries, assignees, now, onSelect }: Overview
     return <EmptyOverview />;
   }
   const lateCount = deliveries.filter(delivery => getDelayMs(delivery, now) > 0).length;
-  const unassignedCount = deliveries.filter(
-    delivery => !getAssigneeName(delivery) && !isScheduledForLater(delivery, now),
-  ).length;
+  const unassignedCount = deliveries.filter(delivery => needsAssignee(delivery, now)).length;
 
   return (
     <>
@@ -74,8 +94,8 @@ export function OverviewPanel({ deliveries, assignees, now, onSelect }: Overview
         <AppText role="heading" variant="heading" style={styles.title}>
           {formatCount(deliveries.length)} active
         </AppText>
-        {lateCount > 0 && <Chip label={`${lateCount} late`} tone="danger" />}
-        {unassignedCount > 0 && <Chip label={`${unassignedCount} unassigned`} />}
+        {lateCount > 0 && <Chip hasDot label={`${lateCount} late`} tone="danger" />}
+        {unassignedCount > 0 && <Chip hasDot tone="info" label={`${unassignedCount} unassigned`} />}
       </Row>
       {deliveries.length > MAX_DELIVERY_MARKER_COUNT && (
         <AppText isMuted>The map shows the {MAX_DELIVERY_MARKER_COUNT} due first.</AppText>
@@ -93,6 +113,7 @@ export function OverviewPanel({ deliveries, assignees, now, onSelect }: Overview
             <AssigneeButton
               key={assignee.id}
               assignee={assignee}
+              now={now}
               onPress={() => onSelect(assignee.id)}
             />
           ))}

@@ -3,17 +3,15 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Store from 'lucide-react-native/icons/store';
 import { StyleSheet, Text, View } from 'react-native';
 
-import type { MapMarkerKind } from '../../services/map.types';
+import type { MapMarker } from '../../services/map.types';
 import { colors, radii, shadows, spacing, tones, typography } from '../../theme';
+import { CompactMarkerIcon, getCompactMarkerSize } from './CompactMarkerIcon';
 
-interface MapMarkerIconProps {
-  kind: MapMarkerKind;
-  label?: string;
-}
+type MapMarkerIconProps = Pick<MapMarker, 'kind' | 'label' | 'compact'>;
 
 const DISC_SIZE = 38;
 const HALO_SIZE = 60;
-const LABELLED_SIZE = { width: 112, height: 88 };
+const LABELLED_SIZE = { width: 132, height: 88 };
 
 const MARKER_STYLES = {
   pickup: { Icon: Store, color: colors.surfaceInverse, zIndex: 1 },
@@ -21,19 +19,30 @@ const MARKER_STYLES = {
   courier: { Icon: Bike, color: colors.primary, zIndex: 3 },
 } as const;
 
-export function getMarkerZIndex(kind: MapMarkerKind): number {
-  return MARKER_STYLES[kind].zIndex;
+/** A labelled full marker lies above all others. */
+export function getMarkerZIndex({ kind, label, compact }: MapMarkerIconProps): number {
+  const isProminent = label !== undefined && !compact;
+  return MARKER_STYLES[kind].zIndex + (isProminent ? Object.keys(MARKER_STYLES).length : 0);
 }
 
 /** The disc is at the center of this box, so a map anchors the marker at its center. */
-export function getMarkerSize(label: string | undefined): { width: number; height: number } {
+export function getMarkerSize({ label, compact }: Pick<MapMarker, 'label' | 'compact'>): {
+  width: number;
+  height: number;
+} {
+  if (compact) {
+    return getCompactMarkerSize(label);
+  }
   return label === undefined ? { width: HALO_SIZE, height: HALO_SIZE } : LABELLED_SIZE;
 }
 
-export function MapMarkerIcon({ kind, label }: MapMarkerIconProps) {
+export function MapMarkerIcon({ kind, label, compact }: MapMarkerIconProps) {
+  if (compact) {
+    return <CompactMarkerIcon label={label} {...compact} />;
+  }
   const { Icon, color } = MARKER_STYLES[kind];
   return (
-    <View style={[styles.box, getMarkerSize(label)]}>
+    <View style={[styles.box, getMarkerSize({ label })]}>
       {kind === 'courier' && <View style={styles.halo} />}
       <View style={[styles.disc, { backgroundColor: color }]}>
         <Icon size={18} color={colors.textInverse} />

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AssigneePanel } from '../../components/liveMap/AssigneePanel';
 import { DeliveryPanel } from '../../components/liveMap/DeliveryPanel';
@@ -19,9 +19,10 @@ import { getAssigneeId, getRemainingRoute, listAssignees } from '../../utils/liv
 const AGE_REFRESH_MS = 5000;
 
 function LiveMapSkeleton() {
+  const { height } = useWindowDimensions();
   return (
     <View style={styles.skeleton}>
-      <Skeleton height={340} radius={radii.card} />
+      <Skeleton height={height * 0.6} radius={radii.card} />
       <Skeleton width={140} height={24} />
       <Skeleton height={52} radius={radii.round} />
     </View>
@@ -52,14 +53,13 @@ export function LiveMapScreen() {
   const delivery = deliveries.find(({ id }) => id === selection.id);
   const assigneeId = delivery ? getAssigneeId(delivery) : selection.id;
   const assignee = assignees.find(({ id }) => id === assigneeId);
-  const route = getRemainingRoute(
-    delivery ? [delivery] : (assignee?.deliveries ?? []),
-    assignee?.position,
-  );
+  const selectedDeliveries = delivery ? [delivery] : (assignee?.deliveries ?? []);
+  const route = getRemainingRoute(selectedDeliveries, assignee?.position);
   const markers = buildMarkers({
     locations: locations ?? [],
     deliveries,
     assignees,
+    selectedIds: [assignee?.id, ...selectedDeliveries.map(({ id }) => id)],
     now,
     onSelect: selectById,
   });

@@ -120,11 +120,11 @@ export function NativeMapView(props: MapViewProps) {
             key={marker.id}
             coordinate={toLatLng(marker)}
             anchor={CENTER_ANCHOR}
-            zIndex={getMarkerZIndex(marker.kind)}
+            zIndex={getMarkerZIndex(marker)}
             accessibilityLabel={marker.accessibilityLabel}
             onPress={marker.onPress}
           >
-            <MapMarkerIcon kind={marker.kind} label={marker.label} />
+            <MapMarkerIcon kind={marker.kind} label={marker.label} compact={marker.compact} />
           </Marker>
         ))}
       </MapView>

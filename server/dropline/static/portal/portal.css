@@ -168,7 +168,7 @@
 }
 
 .skeleton-bar {
-  height: 156px;
+  height: calc(156px + env(safe-area-inset-top));
 }
 
 .skeleton span {

@@ -22,7 +22,7 @@
 <p class="muted">It was replaced or turned off. Ask your dispatcher to send you a new one.</p>
 {% endcall %}
 
-{% call notice("wifi-off", "danger", "Can’t load your stops", id="load-error") %}
+{% call notice("cloud-off", "danger", "Can’t load your stops", id="load-error") %}
 <p class="muted" data-text="cause"></p>
 <button id="retry" class="button" type="button">Try again</button>
 {% endcall %}
