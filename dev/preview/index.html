@@ -59,7 +59,11 @@
     </style>
   </head>
   <body>
-    <div id="root"></div>
-    <script src="/dev/preview/index.bundle?platform=web&dev=true&minify=false"></script>
+    <div id="root">
+      <p style="margin: auto; font: 16px sans-serif">
+        Loading. The first build takes a minute or two.
+      </p>
+    </div>
+    <script src="%BUNDLE_PATH%"></script>
   </body>
 </html>

@@ -4,7 +4,7 @@ import { createServer } from 'node:http';
 import path from 'node:path';
 
 import { getLocalUrl, PORTS } from '../settings';
-import { createPageMiddleware } from './pageMiddleware';
+import { BUNDLE_PATH, createPageMiddleware } from './pageMiddleware';
 
 const HOST = '127.0.0.1';
 
@@ -17,6 +17,11 @@ async function servePreview(): Promise<void> {
 
   if (!process.argv.includes('--static')) {
     await runServer(config, { host: HOST, unstable_extraMiddleware: [servePage] });
+    // Starts the first build before a browser asks for it. Metro itself reports a failure.
+    await fetch(getLocalUrl(PORTS.PREVIEW_PORT) + BUNDLE_PATH).then(
+      response => response.body?.cancel(),
+      () => undefined,
+    );
     return;
   }
 
@@ -30,7 +35,7 @@ async function servePreview(): Promise<void> {
   const bundle = Buffer.from((await runBuild(config, buildOptions)).code);
   createServer((request, response) =>
     servePage(request, response, () => {
-      if (request.url?.includes('.bundle')) {
+      if (request.url === BUNDLE_PATH) {
         response.writeHead(200, { 'Content-Type': 'text/javascript; charset=utf-8' }).end(bundle);
       } else {
         response.writeHead(404).end();

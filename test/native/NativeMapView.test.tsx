@@ -45,6 +45,7 @@ function createMap(props: Partial<MapViewProps>) {
 function renderReadyMap(props: Partial<MapViewProps> = {}) {
   render(createMap(props));
   fireEvent(screen.getByLabelText('Map'), 'mapReady');
+  fireEvent(screen.getByLabelText('Map'), 'layout');
 }
 
 function dragMapTo(latitude: number, longitude: number) {
@@ -81,6 +82,14 @@ test('fits the markers once the map is ready', () => {
     latitude: 1,
     longitude: 2,
   });
+});
+
+test('does not fit the markers before the map has a size', () => {
+  render(createMap({ markers: [COURIER] }));
+
+  fireEvent(screen.getByLabelText('Map'), 'mapReady');
+
+  expect(mockCamera.fitToCoordinates).not.toHaveBeenCalled();
 });
 
 test('leaves the camera alone when a courier moves', () => {

@@ -1,4 +1,5 @@
 import notifee, { EventType } from '@notifee/react-native';
+import { Platform } from 'react-native';
 
 import { NotifeePushService } from '../../src/services/native/NotifeePushService';
 
@@ -49,6 +50,14 @@ test('shows a message on the alerts channel, with an action that opens the app',
     ...MESSAGE,
     android: { channelId: 'alerts', pressAction: { id: 'default' } },
   });
+});
+
+test('escapes markup on Android', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+
+  await createService().service.show({ ...MESSAGE, body: '<b>Ana & Co' });
+
+  expect(jest.mocked(notifee.displayNotification).mock.calls[0][0].body).toBe('&lt;b>Ana &amp; Co');
 });
 
 test('reports a tapped notification', () => {

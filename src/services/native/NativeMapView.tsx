@@ -59,6 +59,8 @@ export function NativeMapView(props: MapViewProps) {
   const { isInteractive = true } = props;
   const mapRef = useRef<MapView>(null);
   const [isReady, setIsReady] = useState(false);
+  // Google Maps throws when it fits bounds into a view that has no size yet.
+  const [hasLayout, setHasLayout] = useState(false);
   // Apple Maps does not report whether a gesture caused a region change.
   const wasTouched = useRef(false);
 
@@ -80,7 +82,7 @@ export function NativeMapView(props: MapViewProps) {
     }),
     [],
   );
-  const reportCenter = useMapCamera(isReady ? camera : null, props);
+  const reportCenter = useMapCamera(isReady && hasLayout ? camera : null, props);
 
   const handleRegionChange = ({ latitude, longitude }: Region) => {
     if (wasTouched.current) {
@@ -104,6 +106,7 @@ export function NativeMapView(props: MapViewProps) {
         toolbarEnabled={false}
         moveOnMarkerPress={false}
         onMapReady={() => setIsReady(true)}
+        onLayout={() => setHasLayout(true)}
         onRegionChangeComplete={handleRegionChange}
       >
         <MapTiles tileSource={tileSource} />

@@ -1,4 +1,10 @@
-import notifee, { AndroidImportance, EventType, type Event } from '@notifee/react-native';
+import notifee, {
+  AndroidImportance,
+  AndroidStyle,
+  EventType,
+  type Event,
+} from '@notifee/react-native';
+import { Platform } from 'react-native';
 
 import { colors } from '../../theme';
 import type { PushListener, PushMessage, PushService, Unsubscribe } from '../push.types';
@@ -7,6 +13,11 @@ import type { PushListener, PushMessage, PushService, Unsubscribe } from '../pus
 type SubscribeToMessages = (listener: PushListener) => Unsubscribe;
 
 const CHANNEL = { id: 'alerts', name: 'Alerts', importance: AndroidImportance.HIGH };
+
+/** On Android, Notifee reads text as HTML, and an alert can hold a customer's name. */
+function escapeText(text: string): string {
+  return Platform.OS === 'android' ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;') : text;
+}
 
 /** Shows messages as local notifications. Create one, when the app starts. */
 export class NotifeePushService implements PushService {
@@ -44,12 +55,13 @@ export class NotifeePushService implements PushService {
     const channelId = await notifee.createChannel(CHANNEL);
     await notifee.displayNotification({
       id,
-      title,
-      body,
+      title: escapeText(title),
+      body: escapeText(body),
       android: {
         channelId,
         smallIcon: 'ic_notification',
         color: colors.primary,
+        style: { type: AndroidStyle.BIGTEXT, text: escapeText(body) },
         // Without a press action, a tap does not open the app.
         pressAction: { id: 'default' },
       },
