@@ -6,6 +6,9 @@ import pytest
 from standardwebhooks import Webhook as Verifier
 from standardwebhooks import WebhookVerificationError
 
+from dropline.core.templates import templates
+from tests.support.docs import read_code_blocks
+
 
 @pytest.fixture(autouse=True)
 def _use_current_time(clock):
@@ -88,3 +91,46 @@ async def test_dropline_signature_has_both_values_during_rotation(webhook, send_
     assert request.headers["dropline-signature"].split(" ") == [
         compute_body_signature(secret, request.body) for secret in (new_secret, webhook.secret)
     ]
+
+
+def load_function(source, name):
+    namespace = {}
+    exec(source, namespace)
+    return namespace[name]
+
+
+@pytest.fixture(params=read_code_blocks("webhooks.md", "python"), ids=["standard", "dropline"])
+def verify_as_documented(request):
+    return load_function(request.param, "verify_request")
+
+
+@pytest.fixture
+async def received_request(webhook, business, send_webhooks):
+    await webhook.post_action("rotate-secret")
+    await business.create_delivery(customerName="Nuño")
+    await send_webhooks()
+    return webhook.hook.requests[0]
+
+
+async def test_documented_sample_accepts_a_request(webhook, received_request, verify_as_documented):
+    body = received_request.body.encode()
+
+    assert verify_as_documented(webhook.secret, body, received_request.headers) is None
+
+
+async def test_documented_sample_refuses_a_changed_body(
+    webhook, received_request, verify_as_documented
+):
+    body = received_request.body.replace("Nuño", "Nuno").encode()
+
+    with pytest.raises((ValueError, WebhookVerificationError)):
+        verify_as_documented(webhook.secret, body, received_request.headers)
+
+
+async def test_sample_of_the_reference_returns_the_event(webhook, received_request, monkeypatch):
+    monkeypatch.setenv("DROPLINE_WEBHOOK_SECRET", webhook.secret)
+    source = templates.get_template("samples/verify_webhook.py.jinja").render()
+
+    event = load_function(source, "read_event")(received_request.body, received_request.headers)
+
+    assert event["type"] == "delivery.created"
