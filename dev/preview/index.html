@@ -56,6 +56,10 @@
           transform: translateZ(0);
         }
       }
+      /* On a phone, SVG text uses the system font. A browser would fall back to a serif. */
+      svg text {
+        font-family: 'Segoe UI', sans-serif;
+      }
     </style>
   </head>
   <body>

@@ -34,7 +34,7 @@ test('touching the chart shows that day’s value', async ({ page, business, ope
   await page.getByRole('tab', { name: 'Analytics' }).click();
   await expect(page.getByText(/· 1 delivery · 0 completed/)).toBeVisible();
 
-  await page.getByTestId('trend-chart').tap({ position: { x: 100, y: 80 } });
+  await page.getByTestId('trend-chart').click({ position: { x: 100, y: 80 } });
 
   await expect(page.getByText(/· 0 deliveries · 0 completed/)).toBeVisible();
 });

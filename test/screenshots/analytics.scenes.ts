@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { test } from './support';
+import { createDelivery, test } from './support';
 
 async function openAnalytics(page: Page) {
   await page.getByRole('tab', { name: 'Analytics' }).click();
@@ -29,7 +29,7 @@ test('ranges', async ({ page, openDemo, capture }) => {
 
   await page.getByRole('radio', { name: '30 days' }).click();
   await page.getByText('vs the 30 days before').waitFor();
-  await page.getByTestId('trend-chart').tap({ position: { x: 120, y: 80 } });
+  await page.getByTestId('trend-chart').click({ position: { x: 120, y: 80 } });
   await capture('30-days-touched');
   await scrollToTitle(page, 'Insights');
   await capture('insights');
@@ -76,4 +76,9 @@ test('empty', async ({ page, business, openApp, capture }) => {
   await openAnalytics(page);
   await page.getByText('No deliveries in this range').waitFor();
   await capture('empty');
+
+  await createDelivery(business);
+  await page.getByRole('radio', { name: '30 days' }).click();
+  await page.getByText('Busiest hours').waitFor();
+  await capture('first-delivery');
 });

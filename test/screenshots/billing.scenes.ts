@@ -117,7 +117,7 @@ test('hosted pages', async ({ page, openDemo, capture }) => {
   await capture('hosted-link-expired');
 
   await page.setViewportSize({ width: 680, height: 960 });
-  await page.emulateMedia({ media: 'print' });
   await page.goto(openInvoice.hostedUrl);
+  await page.emulateMedia({ media: 'print' });
   await capture('hosted-invoice-printed');
 });

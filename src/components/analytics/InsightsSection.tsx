@@ -30,7 +30,7 @@ export function InsightsSection({ insights, rangeStart }: InsightsSectionProps) 
     <>
       <SectionTitle title="Insights" />
       {insights.from > rangeStart && (
-        <Notice message={`Insights cover at most 31 days: ${formatRange(insights)}.`} />
+        <Notice title="Insights cover at most 31 days" message={formatRange(insights)} />
       )}
       {hasDeliveries ? (
         <>

@@ -11,7 +11,7 @@ import { AppText } from '../shared';
 import { AnalyticsCard } from './AnalyticsCard';
 
 const CHART_HEIGHT = 180;
-// The screen's padding, and the card's padding and border, on both sides.
+// On each side: the screen's padding, the card's border, and the half of its padding that is kept.
 const HORIZONTAL_INSET = 2 * (spacing.lg + spacing.sm + 1);
 // The axis has about four steps, and a lower maximum would put them between whole numbers.
 const MIN_AXIS_MAXIMUM = 4;
@@ -43,6 +43,7 @@ export function TrendChart({ summary: { series, interval } }: TrendChartProps) {
   const selectedIndex = touchedIndex ?? counts.lastIndexOf(peakCount);
   const selectedPoint = series[selectedIndex];
   const isHourly = interval === 'hour';
+  const isLongRange = series.length > MAX_DAY_LABEL_COUNT;
   const title = isHourly ? 'Deliveries per hour' : 'Deliveries per day';
 
   // `startsAt` has the partner's offset, so its first ten characters are the local date.
@@ -59,7 +60,7 @@ export function TrendChart({ summary: { series, interval } }: TrendChartProps) {
     <AnalyticsCard title={title}>
       {selectedPoint && (
         <AppText aria-live="polite" isMuted style={styles.readout}>
-          {`${formatPoint(selectedPoint, series.length > MAX_DAY_LABEL_COUNT ? 'd MMM yyyy' : 'EEE d MMM')} · `}
+          {`${formatPoint(selectedPoint, isLongRange ? 'd MMM yyyy' : 'EEE d MMM')} · `}
           <AppText variant="bodyStrong">
             {formatQuantity(selectedPoint.totalCount, 'delivery', 'deliveries')}
           </AppText>
@@ -72,7 +73,9 @@ export function TrendChart({ summary: { series, interval } }: TrendChartProps) {
           accessibilityLabel={`${title}, at most ${formatCount(peakCount)}`}
           data={series.map(({ startsAt, totalCount }) => ({ startsAt, totalCount }))}
           xKey="startsAt"
-          series={[{ yKey: 'totalCount', label: 'Deliveries', strokeWidth: 2.5 }]}
+          series={[
+            { yKey: 'totalCount', label: 'Deliveries', strokeWidth: isLongRange ? 1.5 : 2.5 },
+          ]}
           width={width - HORIZONTAL_INSET}
           height={CHART_HEIGHT}
           theme={CHART_THEME}

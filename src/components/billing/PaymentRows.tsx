@@ -76,7 +76,7 @@ function FeeInvoiceSheet({ subscription, onClose }: FeeInvoiceSheetProps) {
       icon={Truck}
       tone="info"
       title="Invoice these fees now?"
-      message={`${fees} will be on your ${renewalDate} invoice. To settle sooner, for example before closing your business, get an invoice now.`}
+      message={`On ${renewalDate} we’ll invoice ${fees}. To settle sooner, for example before closing your business, get an invoice now.`}
       confirmLabel="Invoice now"
       cancelLabel={`Wait until ${renewalDate}`}
       isLoading={createInvoice.isPending}

@@ -32,7 +32,7 @@ export function SubscriptionNotice({ subscription }: SubscriptionNoticeProps) {
       <Notice
         tone="warning"
         title="No deliveries left this month"
-        message={`Upgrade to create more now, or wait until ${renewalDate}.`}
+        message={`Upgrade now, or wait until ${renewalDate}.`}
       />
     );
   }

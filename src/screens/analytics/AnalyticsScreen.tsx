@@ -49,7 +49,7 @@ export function AnalyticsScreen() {
             <EmptyState
               icon={ChartLine}
               title="No deliveries in this range"
-              message={`Nothing was created ${summary.from === summary.to ? 'on' : 'in'} ${formatRange(summary)}. Pick another range to see your results.`}
+              message={`There are no results for ${formatRange(summary)}. Try another range.`}
             >
               {canCreateDelivery && (
                 <Button

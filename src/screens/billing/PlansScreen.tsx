@@ -51,8 +51,7 @@ export function PlansScreen() {
               />
             ))}
             <AppText variant="caption" isMuted align="center">
-              Every plan has all features and unlimited riders and team members. Platform courier
-              fees are billed per delivery.
+              Every plan has all features. Platform courier fees are billed per delivery.
             </AppText>
             {chosenPlan && (
               <PlanChangeSheet

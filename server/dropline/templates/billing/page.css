@@ -34,7 +34,7 @@ button:active { opacity: 0.7; }
 .chip.void { background: #eef1f5; color: #475160; }
 a + .chip { margin-left: 4px; }
 
-.parties { display: grid; grid-template-columns: 1fr 1fr; gap: 16px; margin: 24px 0 12px; }
+.parties { display: grid; grid-template-columns: 1fr 1fr; gap: 16px; margin: 24px 0 12px; font-size: 14px; }
 .rows { margin-top: 8px; }
 .rows div { display: flex; justify-content: space-between; gap: 16px; padding: 10px 0; }
 .rows div + div { border-top: 1px solid #eef1f5; }
