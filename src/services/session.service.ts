@@ -2,19 +2,17 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { useSessionStore } from '../store/session.store';
 import { showToast } from '../utils/toast';
-import { configureApiClient, getApiTokens, sendRequest, setApiTokens } from './api/client';
+import { configureApiClient, getApiTokens, setApiTokens } from './api/client';
+import { getSession, logOut } from './api/generated/endpoints';
 import type { AuthTokens, TokenStorage } from './device.types';
 import { closeOfflineCache, openOfflineCache } from './query/offlineCache';
+import { queryClient, SESSION_QUERY_KEY } from './query/queryClient';
 import type { Session } from './session.types';
 import { OFFLINE_CACHE_KEY, STORED_SESSION_KEY } from './storageKeys';
 
 async function storeSession(session: Session): Promise<void> {
   useSessionStore.setState({ session, isRestoring: false });
   await AsyncStorage.setItem(STORED_SESSION_KEY, JSON.stringify(session));
-}
-
-function fetchSession(): Promise<Session> {
-  return sendRequest<Session>({ method: 'GET', url: '/session' });
 }
 
 /** Configures the API client and resumes the stored session, without waiting for the network. */
@@ -49,7 +47,7 @@ export async function restoreSession(baseUrl: string, tokenStorage: TokenStorage
 export async function startSession(tokenStorage: TokenStorage, tokens: AuthTokens): Promise<void> {
   setApiTokens(tokens);
   try {
-    const session = await fetchSession();
+    const session = await getSession();
     await tokenStorage.saveTokens(tokens);
     await openOfflineCache(session.member.id);
     await storeSession(session);
@@ -67,11 +65,17 @@ export async function replaceTokens(tokenStorage: TokenStorage, tokens: AuthToke
 
 /** Reads the role, the permissions and the business's settings again. */
 export async function reloadSession(): Promise<Session> {
-  const session = await fetchSession();
+  const session = await getSession();
   const currentSession = useSessionStore.getState().session;
   const isSameMember = currentSession?.member.id === session.member.id;
   if (isSameMember && JSON.stringify(currentSession) !== JSON.stringify(session)) {
     await storeSession(session);
+  }
+  // Cached responses hold the `allowedActions` of the former role.
+  if (isSameMember && currentSession.member.role !== session.member.role) {
+    void queryClient.invalidateQueries({
+      predicate: query => query.queryKey[0] !== SESSION_QUERY_KEY[0],
+    });
   }
   return session;
 }
@@ -98,8 +102,6 @@ export async function signOut(tokenStorage: TokenStorage): Promise<void> {
   await clearSession(tokenStorage);
   if (refreshToken) {
     // Signing out works offline too. The token is then gone from the phone and expires unused.
-    await sendRequest({ method: 'POST', url: '/auth/logout', data: { refreshToken } }).catch(
-      () => undefined,
-    );
+    await logOut({ refreshToken }).catch(() => undefined);
   }
 }
