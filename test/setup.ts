@@ -26,7 +26,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 // Requests cross a real socket, which can take more than the default second on a busy machine.
 configure({ asyncUtilTimeout: 15_000 });
 
-// Query results arrive outside any user event, so React must be told that they are expected.
+// Responses and animations update the tree on their own schedule, which no `act` call can enclose.
+// Tests wait for the result with `findBy` and `waitFor`.
+beforeAll(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
+// Renders a query's result in the task that delivers it.
 notifyManager.setNotifyFunction(notify => void act(notify));
 
 // The garbage-collection timer of a cached query would keep the Jest worker alive for a day.

@@ -1,11 +1,7 @@
 import { useMemo } from 'react';
 
 import { getActiveDeliveries } from '../services/query/deliveryFeed';
-import {
-  ALL_ASSIGNEES,
-  countFilters,
-  useDeliveryFiltersStore,
-} from '../store/deliveryFilters.store';
+import { countFilters, useDeliveryFiltersStore } from '../store/deliveryFilters.store';
 import {
   buildQueueRows,
   matchesAssignee,
@@ -71,7 +67,6 @@ export function useDeliveryList() {
     now,
     isSearching,
     isQueue: statusGroup === 'active' && !isSearching,
-    isNarrowed:
-      isSearching || countFilters(filters) > 0 || (readsFeed && assignee !== ALL_ASSIGNEES),
+    isFiltered: isSearching || countFilters(filters) > 0,
   };
 }

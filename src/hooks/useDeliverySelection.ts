@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import type { DeliveryResponse } from '../services/api/generated/endpoints.schemas';
 import { useTabBarStore } from '../store/tabBar.store';
@@ -26,12 +26,16 @@ export function useDeliverySelection(deliveries: DeliveryResponse[]) {
         return;
       }
       useTabBarStore.setState({ isHidden: true });
-      const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      const handleBackPress = () => {
         clearSelection();
         return true;
-      });
+      };
+      const backSubscription =
+        Platform.OS === 'android'
+          ? BackHandler.addEventListener('hardwareBackPress', handleBackPress)
+          : null;
       return () => {
-        backSubscription.remove();
+        backSubscription?.remove();
         useTabBarStore.setState({ isHidden: false });
         clearSelection();
       };

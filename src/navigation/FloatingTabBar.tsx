@@ -7,6 +7,7 @@ import { useTabBarOffset } from '../hooks/useBottomInset';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { useTabBarStore } from '../store/tabBar.store';
 import { colors, radii, shadows, sizes, spacing, springConfig, tones } from '../theme';
+import { TabBarBackdrop } from './TabBarBackdrop';
 
 const BAR_PADDING = 5;
 const NARROW_WINDOW_WIDTH = 360;
@@ -27,44 +28,51 @@ export function FloatingTabBar({ state, descriptors, navigation }: BottomTabBarP
     return null;
   }
   return (
-    <View role="tablist" style={[styles.bar, { bottom, left: margin, right: margin }]}>
-      <Animated.View style={[styles.indicator, { width: tabWidth }, indicatorStyle]} />
-      {state.routes.map((route, index) => {
-        const isFocused = index === state.index;
-        const color = isFocused ? colors.link : colors.textMuted;
-        const selectTab = () => {
-          const event = navigation.emit({
-            type: 'tabPress',
-            target: route.key,
-            canPreventDefault: true,
-          });
-          if (!isFocused && !event.defaultPrevented) {
-            navigation.navigate(route.name);
-          }
-        };
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            aria-selected={isFocused}
-            aria-label={route.name}
-            onPress={selectTab}
-            style={styles.tab}
-          >
-            {descriptors[route.key]?.options.tabBarIcon?.({ focused: isFocused, color, size: 22 })}
-            <AppText
-              variant="tabLabel"
-              color={color}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.1}
+    <>
+      <TabBarBackdrop height={bottom + sizes.tabBar} />
+      <View role="tablist" style={[styles.bar, { bottom, left: margin, right: margin }]}>
+        <Animated.View style={[styles.indicator, { width: tabWidth }, indicatorStyle]} />
+        {state.routes.map((route, index) => {
+          const isFocused = index === state.index;
+          const color = isFocused ? colors.link : colors.textMuted;
+          const selectTab = () => {
+            const event = navigation.emit({
+              type: 'tabPress',
+              target: route.key,
+              canPreventDefault: true,
+            });
+            if (!isFocused && !event.defaultPrevented) {
+              navigation.navigate(route.name);
+            }
+          };
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-selected={isFocused}
+              aria-label={route.name}
+              onPress={selectTab}
+              style={styles.tab}
             >
-              {route.name}
-            </AppText>
-          </Touchable>
-        );
-      })}
-    </View>
+              {descriptors[route.key]?.options.tabBarIcon?.({
+                focused: isFocused,
+                color,
+                size: 22,
+              })}
+              <AppText
+                variant="tabLabel"
+                color={color}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.1}
+              >
+                {route.name}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
   );
 }
 

@@ -10,6 +10,7 @@ test('in transit', async ({ page, openDemo, network, capture }) => {
     .first()
     .click();
   await page.getByRole('list', { name: 'Timeline' }).waitFor();
+  await page.getByText('OpenStreetMap').waitFor();
   await capture('in-transit');
 
   await page.getByText('Audit entries').scrollIntoViewIfNeeded();

@@ -6,7 +6,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useDeliveryListQuery } from '../../hooks/useDeliveries';
 import { useHasPermission } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/hooks';
-import { useDeliveryFiltersStore } from '../../store/deliveryFilters.store';
+import {
+  ALL_ASSIGNEES,
+  clearDeliveryFilters,
+  UNASSIGNED,
+  useDeliveryFiltersStore,
+} from '../../store/deliveryFilters.store';
 import { Button, EmptyState } from '../shared';
 import { DeliveryListSkeleton } from './DeliveryListSkeleton';
 
@@ -57,11 +62,30 @@ function EmptyQueue() {
   );
 }
 
+function EmptyAssigneeQueue({ isUnassigned }: { isUnassigned: boolean }) {
+  return (
+    <EmptyState
+      icon={PackageCheck}
+      tone="success"
+      title={isUnassigned ? 'Everything is assigned' : 'This rider is free'}
+      message={
+        isUnassigned ? 'No delivery is waiting for a rider.' : 'They have no active deliveries.'
+      }
+    >
+      <Button label="Show everyone" variant="secondary" onPress={clearDeliveryFilters} />
+    </EmptyState>
+  );
+}
+
 export function DeliveriesEmptyState() {
-  const statusGroup = useDeliveryFiltersStore(state => state.statusGroup);
+  const { statusGroup, assignee } = useDeliveryFiltersStore();
   switch (statusGroup) {
     case 'active':
-      return <EmptyQueue />;
+      return assignee === ALL_ASSIGNEES ? (
+        <EmptyQueue />
+      ) : (
+        <EmptyAssigneeQueue isUnassigned={assignee === UNASSIGNED} />
+      );
     case 'completed':
       return (
         <EmptyState

@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { memo } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { DeliveryResponse } from '../../services/api/generated/endpoints.schemas';
@@ -22,6 +22,8 @@ import {
 } from './deliveryAppearance';
 import { ReferenceBadge } from './ReferenceBadge';
 import { StatusChip } from './StatusChip';
+
+const LONG_PRESS_DELAY_MS = 350;
 
 interface DeliveryCardProps extends DeliveryTiming {
   delivery: DeliveryResponse;
@@ -100,15 +102,19 @@ export const DeliveryCard = memo(function DeliveryCardContent(props: DeliveryCar
         onAccessibilityAction={selectDelivery}
         onPress={() => onPress(delivery.id)}
         onLongPress={selectDelivery}
-        delayLongPress={350}
+        delayLongPress={LONG_PRESS_DELAY_MS}
         pressedScale={0.985}
         style={styles.body}
       >
-        <Row>
+        <Row style={styles.badges}>
           {isSelecting && (
-            <SelectionIcon size={22} color={isSelected ? colors.primary : colors.textDisabled} />
+            <SelectionIcon
+              size={26}
+              strokeWidth={1.75}
+              color={isSelected ? colors.primary : colors.textDisabled}
+            />
           )}
-          <Row wraps gap="xs" style={styles.badges}>
+          <Row wraps style={styles.grow}>
             <ReferenceBadge reference={delivery.reference} />
             {delivery.isTest && <Chip label="Test" tone="warning" />}
             {isPositiveAmount(delivery.codAmount) && (
@@ -143,10 +149,19 @@ export const DeliveryCard = memo(function DeliveryCardContent(props: DeliveryCar
         </View>
       </Touchable>
       <Row style={styles.footer}>
-        <ModeIcon size={16} color={colors.textMuted} />
-        <AppText variant="caption" isMuted numberOfLines={1} style={styles.grow}>
-          {describeFulfilment(delivery)}
-        </AppText>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => onPress(delivery.id)}
+          onLongPress={selectDelivery}
+          delayLongPress={LONG_PRESS_DELAY_MS}
+          style={styles.fulfilment}
+        >
+          <ModeIcon size={16} color={colors.textMuted} />
+          <AppText variant="caption" isMuted numberOfLines={1} style={styles.grow}>
+            {describeFulfilment(delivery)}
+          </AppText>
+        </Pressable>
         {!isSelecting && <CardAction {...props} />}
       </Row>
     </Card>
@@ -157,7 +172,8 @@ const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
   selectedCard: { borderColor: colors.primary, boxShadow: `0 0 0 3px ${tones.accent.background}` },
   body: { gap: spacing.sm, paddingTop: 14, paddingBottom: 10, paddingHorizontal: spacing.lg },
-  badges: { flex: 1, columnGap: spacing.sm },
+
+  badges: { alignItems: 'flex-start' },
   grow: { flex: 1 },
   footer: {
     minHeight: sizes.touchTarget + 1,
@@ -165,11 +181,17 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
+  fulfilment: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    gap: spacing.sm,
+  },
   action: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
     minHeight: sizes.touchTarget,
-    paddingLeft: spacing.lg,
   },
 });

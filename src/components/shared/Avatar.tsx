@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, tones, type Tone } from '../../theme';
+import { colors, radii, tones, type Tone } from '../../theme';
 import { getInitials } from '../../utils/text';
 import { AppText } from './AppText';
 
@@ -44,7 +44,11 @@ export function IconCircle({ icon: Icon, tone = 'accent', size = 40 }: IconCircl
       aria-hidden
       style={[styles.circle, { width: size, height: size, backgroundColor: background }]}
     >
-      <Icon size={Math.round(size * 0.45)} color={foreground} />
+      <Icon
+        size={Math.round(size * 0.45)}
+        color={tone === 'accent' ? colors.primary : foreground}
+        strokeWidth={size > 64 ? 1.5 : 2}
+      />
     </View>
   );
 }

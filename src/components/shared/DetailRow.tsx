@@ -36,6 +36,7 @@ export function DetailRow({ label, value, valueColor }: DetailRowProps) {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    alignItems: 'baseline',
     justifyContent: 'space-between',
     gap: spacing.lg,
     paddingVertical: spacing.md,

@@ -24,7 +24,7 @@ export function DeliveriesScreen() {
   const navigation = useAppNavigation();
   const timeZone = useTimeZone();
   const canWrite = useHasPermission('deliveries:write');
-  const { query, rows, listKey, feed, activeDeliveries, now, isQueue, isSearching, isNarrowed } =
+  const { query, rows, listKey, feed, activeDeliveries, now, isQueue, isSearching, isFiltered } =
     useDeliveryList();
   const { selectedIds, selectedDeliveries, isSelecting, toggleSelection, clearSelection } =
     useDeliverySelection(rows?.filter(isDeliveryRow) ?? []);
@@ -34,7 +34,7 @@ export function DeliveriesScreen() {
     [navigation],
   );
   // The empty queue has its own Create button.
-  const hasFab = canWrite && !(isQueue && !isNarrowed && rows?.length === 0);
+  const hasFab = canWrite && !(isQueue && !isFiltered && activeDeliveries?.length === 0);
 
   const renderRow = ({ item }: { item: DeliveryListRow }) =>
     isDeliveryRow(item) ? (
@@ -77,7 +77,7 @@ export function DeliveriesScreen() {
         }
         skeleton={<DeliveryListSkeleton />}
         emptyState={
-          isNarrowed ? <NoResultsState onClear={clearDeliveryFilters} /> : <DeliveriesEmptyState />
+          isFiltered ? <NoResultsState onClear={clearDeliveryFilters} /> : <DeliveriesEmptyState />
         }
         hasFab={hasFab}
       />

@@ -1,5 +1,6 @@
 import { useDeliveryActions } from '../../components/deliveries/actions/useDeliveryActions';
 import type { OfferedAction } from '../../components/deliveries/deliveryAppearance';
+import { CallRiderRow } from '../../components/deliveries/detail/CallRiderRow';
 import { CustomerPanel } from '../../components/deliveries/detail/CustomerPanel';
 import { DeliveryActionFooter } from '../../components/deliveries/detail/DeliveryActionFooter';
 import {
@@ -16,6 +17,7 @@ import { StatusTimeline } from '../../components/deliveries/detail/StatusTimelin
 import { QueryFallback, StaleNotice } from '../../components/shared';
 import { useLiveDelivery } from '../../hooks/useLiveDelivery';
 import { useRouteParams } from '../../navigation/hooks';
+import { isActiveDelivery } from '../../services/query/deliveryFeed';
 import { formatReference } from '../../utils/deliveryLabels';
 
 export function DeliveryDetailScreen() {
@@ -54,6 +56,9 @@ export function DeliveryDetailScreen() {
         <StatusTimeline delivery={detailQuery.data} />
       ) : (
         detailQuery.isFetching && <TimelineSkeleton />
+      )}
+      {!!delivery.riderId && isActiveDelivery(delivery) && (
+        <CallRiderRow riderId={delivery.riderId} />
       )}
       {delivery.status === 'delivered' && <ProofOfDelivery delivery={delivery} />}
       <DeliveryFacts delivery={delivery} />

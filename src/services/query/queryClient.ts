@@ -27,7 +27,7 @@ export const CACHE_MAX_AGE_MS = 7 * DAY_MS;
 /** A 403 means that the role has changed. The new permissions hide the refused action. */
 function reloadSessionIfForbidden(error: unknown): void {
   if (hasErrorStatus(error, 403)) {
-    void queryClient.invalidateQueries({ queryKey: SESSION_QUERY_KEY }, { cancelRefetch: false });
+    void queryClient.invalidateQueries({ queryKey: SESSION_QUERY_KEY });
   }
 }
 
@@ -45,7 +45,13 @@ export const queryClient: QueryClient = new QueryClient({
     // A write fails at once while offline. Queued, it could apply long after it stopped being right.
     mutations: { networkMode: 'always', gcTime: 0 },
   },
-  queryCache: new QueryCache({ onError: reloadSessionIfForbidden }),
+  queryCache: new QueryCache({
+    onError: (error, { queryKey }) => {
+      if (queryKey[0] !== SESSION_QUERY_KEY[0]) {
+        reloadSessionIfForbidden(error);
+      }
+    },
+  }),
   mutationCache: new MutationCache({
     onError: (error, _variables, _context, { meta }) => {
       reloadSessionIfForbidden(error);

@@ -38,7 +38,7 @@ export function FailSheet({ delivery, onClose }: DeliverySheetProps) {
   return (
     <Sheet
       title={`Why did ${reference} fail?`}
-      message="This ends the delivery. You can try again with a new one."
+      message="This ends the delivery. You can try again later."
       isDismissible={!isSubmitting}
       onClose={onClose}
       footer={

@@ -108,7 +108,7 @@ const styles = StyleSheet.create({
   done: { backgroundColor: colors.primary },
   current: { borderWidth: 5, borderColor: colors.brand },
   upcoming: { borderWidth: 2, borderColor: colors.border },
-  stopped: { backgroundColor: tones.neutral.foreground },
+  stopped: { backgroundColor: tones.danger.foreground },
   connector: { flex: 1, width: 2, backgroundColor: colors.border },
   label: { flex: 1 },
   spacedLabel: { paddingBottom: 14 },

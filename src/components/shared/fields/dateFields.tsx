@@ -6,8 +6,8 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { useTimeZone } from '../../../hooks/useSession';
 import { useServices } from '../../../services/ServicesProvider';
 import {
+  formatDate,
   formatDateTime,
-  formatLocalDate,
   getEpochMs,
   getLocalDate,
   parseLocalDateTime,
@@ -78,13 +78,14 @@ export function DateInput({ value, onChange, maximumDate, ...boxProps }: DateInp
   const { DateTimePicker } = useServices();
   const timeZone = useTimeZone();
   const [isOpen, setIsOpen] = useState(false);
+  const selectedDate = value ? parseLocalDateTime(`${value}T12:00`, timeZone) : null;
 
   return (
     <>
       <PickerBox
         {...boxProps}
         icon={Calendar}
-        valueText={value ? formatLocalDate(value, 'd MMM yyyy') : undefined}
+        valueText={selectedDate ? formatDate(selectedDate, timeZone) : undefined}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
@@ -92,7 +93,7 @@ export function DateInput({ value, onChange, maximumDate, ...boxProps }: DateInp
           title={boxProps.label}
           mode="date"
           timeZone={timeZone}
-          initialValue={value ? parseLocalDateTime(`${value}T12:00`, timeZone) : new Date()}
+          initialValue={selectedDate ?? new Date()}
           maximumDate={maximumDate}
           onCancel={() => setIsOpen(false)}
           onConfirm={date => {

@@ -99,7 +99,7 @@ export function CodeField<Values extends FieldValues, Output>({
 }: TextFieldProps<Values, Output> & { digitCount?: number }) {
   return (
     <TextField
-      placeholder={'•'.repeat(digitCount)}
+      placeholder={'–'.repeat(digitCount)}
       keyboardType="number-pad"
       autoComplete="one-time-code"
       transformText={text => text.replace(/\D/g, '').slice(0, digitCount)}
