@@ -32,6 +32,10 @@
       * {
         scrollbar-width: none;
       }
+      /* react-native-web ignores thumbColor while a switch is on, and paints the thumb teal. */
+      div:has(+ input[role='switch']) {
+        background-color: #fff !important;
+      }
       .leaflet-container {
         position: absolute !important;
         inset: 0;

@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme';
-import { AppText, IconCircle } from '../shared';
+import { colors, radii, sizes, spacing } from '../../theme';
+import { AppText } from '../shared';
 
 interface StepHeadingProps {
   title: string;
@@ -10,10 +10,14 @@ interface StepHeadingProps {
   icon?: LucideIcon;
 }
 
-export function StepHeading({ title, message, icon }: StepHeadingProps) {
+export function StepHeading({ title, message, icon: Icon }: StepHeadingProps) {
   return (
     <View style={styles.heading}>
-      {icon && <IconCircle icon={icon} tone="accent" size={56} />}
+      {Icon && (
+        <View style={styles.icon}>
+          <Icon size={26} color={colors.textInverse} />
+        </View>
+      )}
       <View style={styles.text}>
         <AppText role="heading" variant="title">
           {title}
@@ -28,5 +32,13 @@ export function StepHeading({ title, message, icon }: StepHeadingProps) {
 
 const styles = StyleSheet.create({
   heading: { gap: spacing.lg, paddingVertical: spacing.sm },
+  icon: {
+    width: sizes.control,
+    height: sizes.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.input,
+    backgroundColor: colors.brand,
+  },
   text: { gap: spacing.xs },
 });

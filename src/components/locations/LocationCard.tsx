@@ -1,10 +1,10 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Store from 'lucide-react-native/icons/store';
 import { StyleSheet, View } from 'react-native';
 
 import type { LocationResponse } from '../../services/api/generated/endpoints.schemas';
-import { colors } from '../../theme';
-import { AppText, Card, IconCircle, Row } from '../shared';
+import { colors, spacing } from '../../theme';
+import { AppText, Card, Row } from '../shared';
+import { LocationMap } from './LocationMap';
 
 interface LocationCardProps {
   location: LocationResponse;
@@ -13,9 +13,9 @@ interface LocationCardProps {
 
 export function LocationCard({ location, onPress }: LocationCardProps) {
   return (
-    <Card onPress={onPress}>
+    <Card onPress={onPress} style={styles.card}>
+      <LocationMap {...location} />
       <Row gap="md">
-        <IconCircle icon={Store} tone="accent" size={44} />
         <View style={styles.text}>
           <AppText variant="subheading" numberOfLines={2}>
             {location.label}
@@ -34,5 +34,6 @@ export function LocationCard({ location, onPress }: LocationCardProps) {
 }
 
 const styles = StyleSheet.create({
+  card: { gap: spacing.md },
   text: { flex: 1, gap: 2 },
 });

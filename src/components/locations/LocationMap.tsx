@@ -5,10 +5,11 @@ import { useServices } from '../../services/ServicesProvider';
 import { radii } from '../../theme';
 import type { PinnedAddress } from '../geo/AddressPicker';
 
+/** Illustrates an address that is also shown as text, so screen readers and touches skip it. */
 export function LocationMap({ address, lat, lng }: PinnedAddress) {
   const { MapView } = useServices();
   return (
-    <View style={styles.frame}>
+    <View aria-hidden style={styles.frame}>
       <MapView
         accessibilityLabel={`Map of ${address}`}
         tileSource={useMapConfigQuery().data}
@@ -22,5 +23,5 @@ export function LocationMap({ address, lat, lng }: PinnedAddress) {
 }
 
 const styles = StyleSheet.create({
-  frame: { height: 140, borderRadius: radii.input, overflow: 'hidden' },
+  frame: { height: 140, borderRadius: radii.input, overflow: 'hidden', pointerEvents: 'none' },
 });

@@ -53,7 +53,7 @@ export function PortalLinkSheet({ rider, onClose }: PortalLinkSheetProps) {
       icon={Link}
       tone="success"
       title={`Send this link to ${firstName}`}
-      message={`Anyone who has it can act as ${firstName}. It’s shown only now.`}
+      message={`Anyone who has it can act as ${firstName}. You won’t be able to see it again.`}
       onClose={onClose}
       footer={
         <>

@@ -10,7 +10,7 @@ interface DeletionBlocker {
 const BLOCKERS: Partial<Record<string, DeletionBlocker>> = {
   active_deliveries: {
     title: 'You have active deliveries',
-    message: 'Complete or cancel them in Deliveries first.',
+    message: 'Complete or cancel them first.',
     openNextStep: navigation => navigation.popTo('Tabs', { screen: 'Deliveries' }),
   },
   unpaid_invoices: {

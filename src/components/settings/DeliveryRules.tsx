@@ -77,14 +77,14 @@ export function DeliveryRules() {
         setting="autoAssignRiders"
         icon={Bike}
         title="Assign riders automatically"
-        subtitle="Picks the best rider with fewer than 3 stops. Riders go on shift from their link."
+        subtitle="To the best rider who is on shift and has fewer than 3 stops."
       />
       <HandoffRow />
       <RuleSwitch
         setting="requiresDeliveryPin"
         icon={ShieldCheck}
         title="Require a delivery PIN"
-        subtitle="For new deliveries, the rider enters four digits from the customer’s tracking page."
+        subtitle="New deliveries need a PIN from the customer’s tracking page."
       />
     </RowGroup>
   );

@@ -9,7 +9,7 @@ export const MODE_OPTIONS: readonly Option<DeliveryMode>[] = [
   {
     value: 'self',
     label: 'My riders',
-    description: 'Your own riders deliver, with no delivery fee.',
+    description: 'Your own riders deliver. No fee.',
     icon: Bike,
   },
   {

@@ -1,11 +1,11 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Mail from 'lucide-react-native/icons/mail';
 import { StyleSheet, View } from 'react-native';
 
 import { useSession } from '../../hooks/useSession';
 import type { MemberResponse, Role } from '../../services/api/generated/endpoints.schemas';
-import { tones, type Tone } from '../../theme';
+import { colors, spacing, type Tone } from '../../theme';
 import { ROLE_LABELS } from '../../utils/accountLabels';
-import { joinParts } from '../../utils/text';
 import { AppText, Avatar, Card, Chip, IconCircle, Row } from '../shared';
 
 interface MemberCardProps {
@@ -19,11 +19,6 @@ export function MemberCard({ member, onPress }: MemberCardProps) {
   const isSelf = useSession().member.id === member.id;
   const isInvited = member.status === 'invited';
   const displayName = member.name || member.email;
-  const details = joinParts(
-    isSelf && 'You',
-    member.name && member.email,
-    isInvited && 'Invitation pending',
-  );
 
   return (
     <Card onPress={onPress}>
@@ -34,26 +29,28 @@ export function MemberCard({ member, onPress }: MemberCardProps) {
           <Avatar name={displayName} tone={ROLE_TONES[member.role]} size={44} />
         )}
         <View style={styles.identity}>
-          <AppText variant="bodyStrong" numberOfLines={2}>
-            {displayName}
-          </AppText>
-          {!!details && (
-            <AppText
-              variant="caption"
-              isMuted
-              color={isInvited ? tones.warning.foreground : undefined}
-              numberOfLines={1}
-            >
-              {details}
+          <View>
+            <AppText variant="bodyStrong" numberOfLines={1}>
+              {displayName}
             </AppText>
-          )}
+            {!!member.name && (
+              <AppText variant="caption" isMuted numberOfLines={1}>
+                {member.email}
+              </AppText>
+            )}
+          </View>
+          <Row wraps>
+            <Chip label={ROLE_LABELS[member.role]} tone={ROLE_TONES[member.role]} />
+            {isSelf && <Chip label="You" />}
+            {isInvited && <Chip label="Invitation pending" tone="warning" hasDot />}
+          </Row>
         </View>
-        <Chip label={ROLE_LABELS[member.role]} tone={ROLE_TONES[member.role]} />
+        <ChevronRight size={18} color={colors.textMuted} />
       </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  identity: { flex: 1, gap: 2 },
+  identity: { flex: 1, gap: spacing.sm },
 });

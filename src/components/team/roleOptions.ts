@@ -16,7 +16,7 @@ export const ROLE_OPTIONS: readonly Option<Role>[] = [
   {
     value: 'dispatcher',
     label: ROLE_LABELS.dispatcher,
-    description: 'Also runs deliveries, riders, locations and cash.',
+    description: 'Also runs deliveries, riders and cash.',
     icon: Headset,
   },
   {

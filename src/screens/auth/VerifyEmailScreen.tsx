@@ -39,6 +39,7 @@ export function VerifyEmailScreen() {
         control={form.control}
         name="code"
         label="Verification code"
+        hint="If this address already has an account, the e-mail says so instead."
         autoFocus
         onSubmitEditing={submitForm}
       />

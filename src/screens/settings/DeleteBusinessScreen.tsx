@@ -73,7 +73,7 @@ export function DeleteBusinessScreen() {
           icon={Package}
           tone="danger"
           title="All data is erased"
-          subtitle="Deliveries, photos, riders, invoices and the audit log"
+          subtitle="Deliveries, photos, invoices and the audit log"
         />
         <ListRow
           icon={Users}

@@ -41,7 +41,7 @@ export function InviteMemberScreen() {
         control={form.control}
         name="email"
         label="E-mail"
-        hint="They get a code to enter under “Join a team”. It works for 7 days."
+        hint="They get a code that works for 7 days."
         autoComplete="off"
         returnKeyType="done"
       />

@@ -37,9 +37,7 @@ export function NotificationSettingsScreen() {
         {preferences =>
           preferences.length > 0 ? (
             <>
-              <AppText isMuted>
-                Choose what you’re alerted about. This changes nothing for your team.
-              </AppText>
+              <AppText isMuted>Choose your own alerts. Each team member has their own.</AppText>
               <RowGroup>
                 {preferences.map(preference => (
                   <PreferenceSwitch key={preference.kind} {...preference} />
