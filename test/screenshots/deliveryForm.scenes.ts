@@ -37,7 +37,7 @@ test('new delivery', async ({ page, business, openApp, capture, network }) => {
   await page.getByRole('radio', { name: 'Hybrid' }).click();
   await getButton(page, /Items note/).click();
   await page.getByLabel('Items note').fill('2 chivitos, 1 lemonade. Ring twice.');
-  await page.getByLabel('Reference').scrollIntoViewIfNeeded();
+  await page.getByLabel('Reference', { exact: true }).scrollIntoViewIfNeeded();
   await capture('hybrid-with-note');
 
   await getButton(page, 'Back').click();

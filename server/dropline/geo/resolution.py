@@ -7,13 +7,13 @@ from dropline.geo.errors import AddressNotFoundError
 from dropline.geo.matching import UNKNOWN_NUMBER_COST, Match
 from dropline.geo.models import Precision
 from dropline.geo.pins import TOWN_RADIUS_KM, build_address_key, find_pin
+from dropline.geo.results import to_address_result
 from dropline.geo.search import (
     has_same_title,
     is_same_place,
     locate_pasted_position,
     rank_matches,
     select_best,
-    to_address_result,
 )
 from dropline.geo.terms import split_segments, split_terms
 from dropline.geo.towns import get_town_index

@@ -16,14 +16,13 @@ from dropline.geo.gazetteer import (
 from dropline.geo.matching import EXTRA_TERM_COST, AddressQuery, Match, match_candidate
 from dropline.geo.models import Precision
 from dropline.geo.pins import build_address_key, search_pins
+from dropline.geo.results import add_units, create_result, merge_pins, to_address_result
 from dropline.geo.schemas import AddressResult, AddressSource
-from dropline.geo.terms import parse_number, split_terms
+from dropline.geo.terms import find_units, parse_number, split_terms
 from dropline.geo.towns import get_town_index
 from dropline.partners.models import Partner
 
 MAX_RESULTS = 8
-MAX_PIN_RESULTS = 3
-MAX_PIN_CORRECTION_KM = 0.5
 REVERSE_LOOKUP_RADIUS_KM = 0.06
 DISTANT_KM = 60
 DISTANT_COST = 50
@@ -58,11 +57,13 @@ async def search_addresses(
         for name in (result.title, result.address)
     }
     pinned_results = [
-        _create_result(pin.address, Point(pin.lat, pin.lng), AddressSource.PIN, near)
+        create_result(pin.address, Point(pin.lat, pin.lng), AddressSource.PIN, near)
         for pin in await search_pins(uow, partner.id, text)
         if pin.address_key not in inexact_keys
     ]
-    return _merge_pins(results, pinned_results)[:MAX_RESULTS]
+    units = find_units(text)
+    merged_results = merge_pins(results, pinned_results)[:MAX_RESULTS]
+    return [add_units(result, units) for result in merged_results]
 
 
 async def rank_matches(
@@ -136,15 +137,6 @@ async def find_address_at(uow: UnitOfWork, partner: Partner, point: Point) -> st
     return to_address_result(house, partner, None).address if house else None
 
 
-def to_address_result(candidate: Candidate, partner: Partner, near: Point | None) -> AddressResult:
-    title, area_names = candidate.format_title(partner.country), candidate.get_area_names()
-    address = ", ".join(dict.fromkeys([title, *area_names[:1]]))
-    result = _create_result(address, candidate.point, AddressSource.GAZETTEER, near)
-    return result.model_copy(
-        update={"title": title, "subtitle": ", ".join(area_names), "precision": candidate.precision}
-    )
-
-
 async def _move_to_closest_number(
     uow: UnitOfWork, street: Candidate, matches: list[Match], text: str
 ) -> Candidate:
@@ -165,44 +157,8 @@ async def _describe_position(
     precision = Precision.ADDRESS if position.is_exact else Precision.AREA
     position_text = f"{point.lat:.5f}, {point.lng:.5f}"
     address = await find_address_at(uow, partner, point)
-    result = _create_result(address or position_text, point, AddressSource.COORDINATES, near)
+    result = create_result(address or position_text, point, AddressSource.COORDINATES, near)
     subtitle = f"Near {address}" if address else ""
     return result.model_copy(
         update={"title": position_text, "subtitle": subtitle, "precision": precision}
-    )
-
-
-def _create_result(
-    address: str, point: Point, source: AddressSource, near: Point | None
-) -> AddressResult:
-    title, _, subtitle = address.partition(",")
-    return AddressResult(
-        address=address,
-        title=title,
-        subtitle=subtitle.strip(),
-        lat=point.lat,
-        lng=point.lng,
-        precision=Precision.ADDRESS,
-        source=source,
-        distance_km=round(compute_distance_km(near, point), 2) if near else None,
-    )
-
-
-def _merge_pins(results: list[AddressResult], pins: list[AddressResult]) -> list[AddressResult]:
-    """A pin replaces the gazetteer's entry for its address, since the partner has confirmed it.
-
-    The other pins come first, unless the text matches a house number.
-    """
-    merged = [next((pin for pin in pins if _is_pin_of(pin, result)), result) for result in results]
-    other_pins = [pin for pin in pins if pin not in merged][:MAX_PIN_RESULTS]
-    index = 1 if results and results[0].precision is Precision.ADDRESS else 0
-    return merged[:index] + other_pins + merged[index:]
-
-
-def _is_pin_of(pin: AddressResult, result: AddressResult) -> bool:
-    distance_km = compute_distance_km(Point(pin.lat, pin.lng), Point(result.lat, result.lng))
-    return (
-        result.precision is Precision.ADDRESS
-        and build_address_key(pin.title) == build_address_key(result.title)
-        and distance_km < MAX_PIN_CORRECTION_KM
     )

@@ -35,6 +35,11 @@ _SEGMENT_SEPARATOR = re.compile(rf"{_UNIT}|{_DIRECTIONS}|[,;/#()\n]| - ")
 _UNIT_WITH_SEPARATOR = re.compile(rf"[,\s]*{_UNIT}", re.IGNORECASE)
 
 
+def find_units(address: str) -> list[str]:
+    """Return the apartment and floor of `address` as they were typed, such as ["apto 4"]."""
+    return [unit.strip(", ") for unit in _UNIT_WITH_SEPARATOR.findall(address)]
+
+
 def remove_units(address: str) -> str:
     return _UNIT_WITH_SEPARATOR.sub("", address).strip(", ")
 

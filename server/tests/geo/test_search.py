@@ -40,6 +40,12 @@ async def test_result_describes_the_address(search):
     }
 
 
+async def test_typed_apartment_stays_in_the_address(search):
+    first_result = (await search("colonia 1325 apto 4B"))[0]
+
+    assert first_result["address"] == "Colonia 1325, apto 4B, Centro"
+
+
 async def test_unknown_house_number_gives_the_street(search):
     first_result = (await search("colonia 9999"))[0]
 

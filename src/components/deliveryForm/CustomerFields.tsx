@@ -61,6 +61,7 @@ export function CustomerFields({ form }: { form: DeliveryFormHandle }) {
         control={form.control}
         name="customerName"
         label="Customer name"
+        placeholder="Who receives it"
         icon={User}
         autoCapitalize="words"
         autoComplete="off"

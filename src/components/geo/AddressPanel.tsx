@@ -8,11 +8,12 @@ import { Button, FieldFrame, Notice } from '../shared';
 import { inputBoxStyles } from '../shared/fields/FieldFrame';
 import type { AddressPin } from './useAddressPin';
 
-export const MAX_ADDRESS_LENGTH = 300;
+const MAX_ADDRESS_LENGTH = 300;
 
+const MOVE_MESSAGE = 'Move the map until the pin is on the door.';
 const INEXACT_PIN_MESSAGES = {
-  street: 'This is only the street. Move the map until the pin is on the door.',
-  area: 'This is only the area. Move the map until the pin is on the door.',
+  street: `This is only the street. ${MOVE_MESSAGE}`,
+  area: `This is only the area. ${MOVE_MESSAGE}`,
 };
 
 interface AddressPanelProps extends Pick<ViewProps, 'onLayout'> {
@@ -24,7 +25,12 @@ interface AddressPanelProps extends Pick<ViewProps, 'onLayout'> {
 function PinNotice({ pin }: { pin: AddressPin }) {
   const { precision, suggestedAddress } = pin;
   if (precision === null) {
-    return <Notice icon={Move} message="Move the map until the pin is on the door." />;
+    return (
+      <Notice
+        icon={Move}
+        message={pin.address ? MOVE_MESSAGE : 'Search, or move the map to the door.'}
+      />
+    );
   }
   if (precision !== 'address') {
     return <Notice tone="warning" icon={Move} message={INEXACT_PIN_MESSAGES[precision]} />;
@@ -90,7 +96,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.control - 2,
     padding: 0,
     fontSize: typography.bodyLarge.fontSize,
-    fontWeight: '600',
     color: colors.text,
     outlineWidth: 0,
     outlineStyle: 'solid',

@@ -4,6 +4,7 @@ import { Keyboard, KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-n
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useMapConfigQuery } from '../../hooks/useGeo';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import type { Coordinates, MapMarker } from '../../services/map.types';
 import { useServices } from '../../services/ServicesProvider';
 import { colors, shadows, spacing } from '../../theme';
@@ -53,8 +54,12 @@ export function AddressPicker({
   const pin = useAddressPin(initialValue?.address, initialPoint);
   const [searchInput, setSearchInput] = useState(initialPoint ? '' : (initialValue?.address ?? ''));
   const [panelHeight, setPanelHeight] = useState(MAP_BOTTOM_INSET);
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
+  const isKeyboardVisible = useIsKeyboardVisible();
 
   const searchText = searchInput.trim();
+  // Above the search field's keyboard, the panel would cover the pin.
+  const showsPanel = !searchText && !(isSearchFocused && isKeyboardVisible);
   // The pickup's marker would sit under the pin until the map has moved.
   const markers: MapMarker[] =
     pickupPoint && pin.center
@@ -81,7 +86,10 @@ export function AddressPicker({
             center={pin.center ?? pickupPoint ?? mapConfig?.center}
             markers={markers}
             edgePadding={{ bottom: panelHeight - MAP_BOTTOM_INSET }}
-            onCenterChange={pin.movePin}
+            onCenterChange={center => {
+              pin.movePin(center);
+              Keyboard.dismiss();
+            }}
             style={StyleSheet.absoluteFill}
           />
           <CenterPin kind={kind} />
@@ -98,12 +106,14 @@ export function AddressPicker({
               role="searchbox"
               value={searchInput}
               onChangeText={setSearchInput}
+              onFocus={() => setIsSearchFocused(true)}
+              onBlur={() => setIsSearchFocused(false)}
               autoFocus={!initialValue?.address}
               maxLength={MAX_SEARCH_LENGTH}
               style={styles.searchField}
             />
           </Row>
-          {searchText ? (
+          {!!searchText && (
             <View style={[styles.results, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
               <AddressResults
                 searchText={searchText}
@@ -118,7 +128,8 @@ export function AddressPicker({
                 }}
               />
             </View>
-          ) : (
+          )}
+          {showsPanel && (
             <AddressPanel
               pin={pin}
               confirmLabel={CONFIRM_LABELS[kind]}

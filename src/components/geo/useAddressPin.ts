@@ -15,10 +15,11 @@ interface PinState {
 
 export type AddressPin = ReturnType<typeof useAddressPin>;
 
-/** Whether `searchText` has a number, such as a house number, that the result lacks. */
-function hasExtraNumber(searchText: string, result: AddressResult): boolean {
+/** Whether `searchText` has a house number and the result is only its street or area. */
+function hasUnknownNumber(searchText: string, result: AddressResult): boolean {
   const resultNumbers: string[] = result.address.match(/\d+/g) ?? [];
   return (
+    result.precision !== 'address' &&
     result.source !== 'coordinates' &&
     (searchText.match(/\d+/g) ?? []).some(number => !resultNumbers.includes(number))
   );
@@ -52,7 +53,7 @@ export function useAddressPin(initialAddress = '', initialPoint?: Coordinates) {
     selectResult: (result: AddressResult, searchText: string) => {
       const resultAddress = result.precision === 'address' ? result.address : null;
       // An order's own text can hold an apartment or directions, which the result lacks.
-      const keepsSearchText = searchText === initialAddress || hasExtraNumber(searchText, result);
+      const keepsSearchText = searchText === initialAddress || hasUnknownNumber(searchText, result);
       setState({
         center: { lat: result.lat, lng: result.lng },
         precision: result.precision,
