@@ -1,6 +1,6 @@
 """Addresses whose position a partner has given before. They are never shared between partners."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from uuid import UUID
 
 from sqlalchemy import bindparam, func, or_, select
@@ -48,18 +48,28 @@ def build_address_key(address: str) -> str:
 
 
 async def remember_pin(uow: UnitOfWork, partner_id: UUID, address: str, point: Point) -> None:
-    key = build_address_key(address)
-    if not key:
-        return
-    row = {
-        "partner_id": partner_id,
-        "address_key": key,
-        # The next customer at this address lives in another apartment.
-        "address": remove_units(address),
-        "updated_at": uow.now(),
-        **point._asdict(),
-    }
-    await (await uow.session.connection()).execute(UPSERT_PIN, row)
+    await remember_pins(uow, partner_id, [(address, point)])
+
+
+async def remember_pins(
+    uow: UnitOfWork, partner_id: UUID, pins: Iterable[tuple[str, Point]]
+) -> None:
+    pins_by_key = {build_address_key(address): (address, point) for address, point in pins}
+    # Key order keeps concurrent batches from deadlocking.
+    rows = [
+        {
+            "partner_id": partner_id,
+            "address_key": key,
+            # The next customer at this address lives in another apartment.
+            "address": remove_units(address),
+            "updated_at": uow.now(),
+            **point._asdict(),
+        }
+        for key, (address, point) in sorted(pins_by_key.items())
+        if key
+    ]
+    if rows:
+        await (await uow.session.connection()).execute(UPSERT_PIN, rows)
 
 
 async def search_pins(uow: UnitOfWork, partner_id: UUID, text: str) -> Sequence[PinnedAddress]:
