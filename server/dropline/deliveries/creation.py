@@ -11,6 +11,7 @@ from dropline.billing.quota import reserve_deliveries
 from dropline.core.bulk_insert import insert_instances
 from dropline.core.database import generate_id
 from dropline.core.errors import ApiError, InvalidInputError
+from dropline.core.geometry import Point
 from dropline.core.runtime import UnitOfWork
 from dropline.deliveries import counter, estimates, routing
 from dropline.deliveries.actions import DeliveryAction, check_action
@@ -24,7 +25,7 @@ from dropline.deliveries.presentation import to_delivery_data
 from dropline.deliveries.queries import get_delivery
 from dropline.deliveries.requests import DeliveryCreate
 from dropline.deliveries.search import build_search_text
-from dropline.geo.pins import remember_pin
+from dropline.geo.pins import remember_pins
 from dropline.locations.errors import LocationNotFoundError
 from dropline.locations.models import Location
 from dropline.locations.service import reserve_locations
@@ -50,10 +51,20 @@ async def create_delivery(uow: UnitOfWork, caller: Caller, request: DeliveryCrea
     [result] = await create_deliveries(uow, caller, [request])
     if isinstance(result, ApiError):
         raise result
-    # Only the form's coordinates are a pin that a person has set, unlike those of an import.
-    if caller.member and request.drop_lat is not None:
-        await remember_pin(uow, caller.partner.id, result.drop_address, result.drop_off)
+    await remember_form_pins(uow, caller, [request])
     return result
+
+
+async def remember_form_pins(
+    uow: UnitOfWork, caller: Caller, requests: Sequence[DeliveryCreate]
+) -> None:
+    """Keep the coordinates that a member set in the form, which those of an import are not."""
+    pins = [
+        (request.drop_address, Point(request.drop_lat, request.drop_lng))
+        for request in requests
+        if caller.member and request.drop_lat is not None and request.drop_lng is not None
+    ]
+    await remember_pins(uow, caller.partner.id, pins)
 
 
 async def create_deliveries(

@@ -13,7 +13,7 @@ from weakref import WeakValueDictionary
 from dropline.auth.caller import Caller
 from dropline.core.errors import ApiError, InternalError
 from dropline.core.runtime import UnitOfWork
-from dropline.deliveries.creation import CHUNK_SIZE, create_deliveries
+from dropline.deliveries.creation import CHUNK_SIZE, create_deliveries, remember_form_pins
 from dropline.deliveries.idempotency import IdempotencyKey, lock_keys, store_responses
 from dropline.deliveries.presentation import to_delivery_response
 from dropline.deliveries.requests import DeliveryCreate
@@ -82,13 +82,16 @@ async def _write_group(uow: UnitOfWork, caller: Caller, group: list[PendingCreat
 
     new_items = [item for item in group if item.outcome is None]
     results = await create_deliveries(uow, caller, [item.request for item in new_items])
-    responses = {}
     for item, result in zip(new_items, results, strict=True):
-        if isinstance(result, ApiError):
-            item.outcome = result
-            continue
-        item.outcome = to_delivery_response(uow, caller, result)
-        if item.key:
-            responses[item.key] = item.outcome
-    await store_responses(uow, caller, responses)
+        item.outcome = (
+            result if isinstance(result, ApiError) else to_delivery_response(uow, caller, result)
+        )
+
+    responses = {
+        item: item.outcome for item in new_items if isinstance(item.outcome, DeliveryResponse)
+    }
+    await remember_form_pins(uow, caller, [item.request for item in responses])
+    await store_responses(
+        uow, caller, {item.key: response for item, response in responses.items() if item.key}
+    )
     await uow.commit()

@@ -191,3 +191,13 @@ async def test_only_a_failed_delivery_can_be_retried(business):
     response = await business.post_delivery(retryOfId=delivery["id"])
 
     assert get_status_and_code(response) == (409, "invalid_transition")
+
+
+async def test_pin_from_the_form_resolves_the_address_next_time(business):
+    first = await business.create_delivery(dropAddress="Unmapped Lane 7")
+
+    second = await business.create_delivery(
+        dropAddress="unmapped lane 7", dropLat=None, dropLng=None
+    )
+
+    assert (second["dropLat"], second["dropLng"]) == (first["dropLat"], first["dropLng"])
