@@ -24,8 +24,9 @@
       {% endfor %}
       {% for request in (hook.requests | reverse | list)[:50] %}
       <details>
-        <summary>{{ request.received_at.strftime('%H:%M:%S UTC') }} · {{ request.headers['webhook-id'] }} · answered {{ request.status_code }}</summary>
-        <pre>{% for header, value in request.headers.items() %}{{ header }}: {{ value }}
+        <summary>{{ request.received_at.strftime('%H:%M:%S UTC') }} · {{ request.get_event_type() }} · answered {{ request.status_code }}</summary>
+        <pre>POST {{ request.path }}
+{% for header, value in request.headers.items() %}{{ header }}: {{ value }}
 {% endfor %}
 {{ request.body }}</pre>
       </details>

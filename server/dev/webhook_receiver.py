@@ -6,6 +6,7 @@ POST /hooks/NAME receives a webhook, GET /hooks/NAME lists what arrived, and PUT
 
 import asyncio
 import os
+import re
 from collections import defaultdict, deque
 from contextlib import suppress
 from dataclasses import dataclass, field
@@ -32,10 +33,15 @@ class Answer(RequestSchema):
 
 
 class ReceivedRequest(Schema):
+    path: str
     headers: dict[str, str]
     body: str
     status_code: int
     received_at: datetime
+
+    def get_event_type(self) -> str:
+        match = re.search(r'"type":"([^"]+)"', self.body)
+        return match[1] if match else "unknown"
 
 
 class ReceivedRequestList(Schema):
@@ -66,6 +72,7 @@ class WebhookReceiver:
         answer = hook.answer
         hook.requests.append(
             ReceivedRequest(
+                path=request.raw_path,
                 headers={name.lower(): value for name, value in request.headers.items()},
                 body=await request.text(),
                 status_code=answer.status_code,

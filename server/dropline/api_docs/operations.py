@@ -28,7 +28,8 @@ class Operation:
     method: str
     path: str
     description: str
-    parameters: list[FieldDescription]
+    headers: list[FieldDescription]
+    query_fields: list[FieldDescription]
     body_fields: list[FieldDescription]
     request_example: str
     status_code: str
@@ -81,11 +82,8 @@ def _describe_operation(
         method=method,
         path=path,
         description=operation.get("description", ""),
-        parameters=[
-            reader.describe_field(item["name"], item["schema"], is_required=item["required"])
-            for item in operation.get("parameters", [])
-            if item["in"] != "path"
-        ],
+        headers=_describe_parameters(reader, operation, "header"),
+        query_fields=_describe_parameters(reader, operation, "query"),
         body_fields=[
             field
             for content in body_content.values()
@@ -98,6 +96,16 @@ def _describe_operation(
             format_json(reader.build_example(response_schema)) if response_schema else None
         ),
     )
+
+
+def _describe_parameters(
+    reader: SchemaReader, operation: JsonObject, location: str
+) -> list[FieldDescription]:
+    return [
+        reader.describe_field(item["name"], item["schema"], is_required=item["required"])
+        for item in operation.get("parameters", [])
+        if item["in"] == location
+    ]
 
 
 def _build_curl_command(

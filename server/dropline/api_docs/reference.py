@@ -8,6 +8,9 @@ from functools import cache
 
 from fastapi import FastAPI
 from markupsafe import Markup, escape
+from pygments import highlight
+from pygments.formatters import HtmlFormatter
+from pygments.lexers import get_lexer_by_name
 
 from dropline.api_docs.guides import render_guides
 from dropline.api_docs.json_schemas import SchemaReader
@@ -59,7 +62,9 @@ def render_reference(app: FastAPI, api_url: str) -> str:
         event_example=format_json(reader.build_example(EVENT_SCHEMA)),
         errors=list_errors(),
         error_example=format_json(EXAMPLE_ERROR.to_problem().model_dump()),
+        verification_sample=templates.get_template("samples/verify_webhook.py.jinja").render(),
         format_text=format_text,
+        highlight_code=highlight_code,
     )
 
 
@@ -73,7 +78,12 @@ def list_errors() -> list[ErrorDescription]:
 
 def format_text(text: str) -> Markup:
     """Escape `text`, and set what stands between backticks as code."""
-    return Markup(re.sub(r"`([^`]+)`", r"<code>\1</code>", escape(text)))
+    return Markup(re.sub(r"`([^`]+)`", r"<code>\1</code>", str(escape(text))))
+
+
+def highlight_code(code: str, language: str) -> Markup:
+    lexer = get_lexer_by_name("sh" if language == "curl" else language, ensurenl=False)
+    return Markup(highlight(code, lexer, HtmlFormatter(nowrap=True)))
 
 
 def _find_subclasses(error_class: type[ApiError]) -> Iterator[type[ApiError]]:

@@ -10,11 +10,15 @@ from ipaddress import ip_address
 
 import aiohttp
 from aiohttp.abc import AbstractResolver, ResolveResult
+from yarl import URL
 
 from dropline.core.destinations import DestinationPolicy, ForbiddenDestinationError
 from dropline.webhooks.models import WebhookFailure
 
 TIMEOUT_SECONDS = 10
+# Below the 5 seconds after which Node, Apache and uvicorn close an idle connection, since a request
+# that crosses such a close would fail.
+KEEPALIVE_SECONDS = 4
 MAX_EXCERPT_BYTES = 500
 COMMON_HEADERS = {
     "Content-Type": "application/json",
@@ -63,7 +67,10 @@ class WebhookTransport:
         self._session = aiohttp.ClientSession(
             # The sender bounds the concurrency, so that no request waits for the pool.
             connector=aiohttp.TCPConnector(
-                limit=0, resolver=PolicyResolver(policy), socket_factory=self._create_socket
+                limit=0,
+                keepalive_timeout=KEEPALIVE_SECONDS,
+                resolver=PolicyResolver(policy),
+                socket_factory=self._create_socket,
             ),
             headers=COMMON_HEADERS,
             # Partners can share a host, and must not share its cookies.
@@ -92,8 +99,9 @@ class WebhookTransport:
         self._policy.check_url(url)
         deadline = asyncio.get_running_loop().time() + self._timeout_seconds
         async with asyncio.timeout_at(deadline):
+            # Encoding the URL again would change a signed query.
             response = await self._session.post(
-                url, data=body, headers=headers, allow_redirects=False
+                URL(url, encoded=True), data=body, headers=headers, allow_redirects=False
             )
         excerpt = b""
         # The status decides the outcome, even if the body then stalls or breaks off.

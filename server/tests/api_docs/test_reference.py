@@ -5,7 +5,7 @@ import jsonschema_rs
 import pytest
 
 from dropline.api_docs.operations import describe_public_operations, list_public_routes
-from dropline.api_docs.reference import list_errors
+from dropline.api_docs.reference import format_text, list_errors
 from dropline.deliveries.events import DeliveryEventType
 
 
@@ -35,6 +35,10 @@ def test_each_error_code_has_one_entry(reference_html):
 
 def test_each_event_type_is_listed(reference_html):
     assert all(f"<dt><code>{event}</code></dt>" in reference_html for event in DeliveryEventType)
+
+
+def test_text_is_escaped_and_backticks_become_code():
+    assert format_text("Send `Bearer <token>`") == "Send <code>Bearer &lt;token&gt;</code>"
 
 
 def test_page_refers_to_no_other_host(reference_html, runtime):

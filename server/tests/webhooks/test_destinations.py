@@ -17,8 +17,8 @@ DEV_POLICY = DestinationPolicy(allows_loopback=True, resolve_host=RESOLVER)
 
 @pytest.fixture
 def send_request(receiver_server):
-    async def send(origin="http://127.0.0.1", policy=DEV_POLICY, **options):
-        url = f"{origin}:{receiver_server.port}/hooks/pos"
+    async def send(origin="http://127.0.0.1", policy=DEV_POLICY, query="", **options):
+        url = f"{origin}:{receiver_server.port}/hooks/pos{query}"
         transport = WebhookTransport(policy, **options)
         result = await transport.send_request(url, b"{}", {})
         await transport.close()
@@ -72,6 +72,12 @@ async def test_allowed_host_is_connected_to_at_its_resolved_address(send_request
 
 async def test_unknown_host_fails_as_dns(send_request):
     assert (await send_request("https://unknown.test")).failure == WebhookFailure.DNS
+
+
+async def test_query_arrives_as_it_was_entered(send_request, receiver):
+    await send_request(query="?scope=%2Frun&signature=a%3Ab")
+
+    assert receiver.hooks["pos"].requests[0].path == "/hooks/pos?scope=%2Frun&signature=a%3Ab"
 
 
 async def test_redirect_fails_and_is_not_followed(send_request, receiver):

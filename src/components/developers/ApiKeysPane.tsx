@@ -6,6 +6,7 @@ import type { ApiKeyResponse } from '../../services/api/generated/endpoints.sche
 import { Button, EmptyState, QueryList } from '../shared';
 import { ApiKeyCard } from './ApiKeyCard';
 import { ApiKeySheet } from './ApiKeySheet';
+import { CardListSkeleton } from './CardListSkeleton';
 import { PlanUsage } from './PlanUsage';
 
 interface ApiKeysPaneProps {
@@ -33,6 +34,7 @@ export function ApiKeysPane({ onCreate }: ApiKeysPaneProps) {
             <PlanUsage usedCount={page.activeCount} limit={page.activeLimit} noun="active key" />
           )
         }
+        skeleton={<CardListSkeleton />}
         emptyState={
           <EmptyState
             icon={KeyRound}

@@ -3,7 +3,12 @@ import { useTimeZone } from '../../hooks/useSession';
 import type { WebhookAttemptResponse } from '../../services/api/generated/endpoints.schemas';
 import { formatCount, joinParts } from '../../utils/text';
 import { formatDateTime, formatShortDateTime } from '../../utils/time';
-import { formatRetryCount, getAttemptChip, getUpcomingRetryAt } from './developerLabels';
+import {
+  formatEventTitle,
+  formatRetryCount,
+  getAttemptChip,
+  getUpcomingRetryAt,
+} from './developerLabels';
 import { LogEntryCard } from './LogEntryCard';
 
 interface AttemptCardProps {
@@ -22,7 +27,7 @@ export function AttemptCard({ attempt, onPress }: AttemptCardProps) {
 
   return (
     <LogEntryCard
-      title={attempt.eventType}
+      title={formatEventTitle(attempt)}
       details={joinParts(
         formatDateTime(attempt.at, timeZone),
         formatRetryCount(attempt),

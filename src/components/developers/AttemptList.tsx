@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useWebhookAttemptsQuery } from '../../hooks/useWebhooks';
 import type { WebhookAttemptResponse } from '../../services/api/generated/endpoints.schemas';
 import { AppText, Card, NoResultsState, PillGroup, QueryList, SectionTitle } from '../shared';
 import { AttemptCard } from './AttemptCard';
+import { CardListSkeleton } from './CardListSkeleton';
 import { OUTCOME_FILTER_OPTIONS, type OutcomeFilter } from './developerLabels';
 
 interface AttemptListProps {
@@ -16,7 +16,6 @@ interface AttemptListProps {
 export function AttemptList({ endpointId, header, onSelect }: AttemptListProps) {
   const [filter, setFilter] = useState<OutcomeFilter>('all');
   const query = useWebhookAttemptsQuery(endpointId, filter === 'all' ? undefined : filter);
-  const isOnline = useIsOnline();
 
   return (
     <QueryList
@@ -28,7 +27,7 @@ export function AttemptList({ endpointId, header, onSelect }: AttemptListProps) 
         <>
           {header}
           <SectionTitle title="Attempts" />
-          {isOnline && (filter !== 'all' || query.data?.length !== 0) && (
+          {(filter !== 'all' || query.data?.length !== 0) && (
             <PillGroup
               accessibilityLabel="Outcome"
               options={OUTCOME_FILTER_OPTIONS}
@@ -39,6 +38,7 @@ export function AttemptList({ endpointId, header, onSelect }: AttemptListProps) 
           )}
         </>
       }
+      skeleton={<CardListSkeleton />}
       emptyState={
         filter === 'all' ? (
           <Card>

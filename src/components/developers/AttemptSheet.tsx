@@ -12,6 +12,7 @@ import { showToast } from '../../utils/toast';
 import { Button, Chip, CodeBlock, DetailRow, FieldFrame, Notice, Sheet } from '../shared';
 import {
   FAILURE_TEXTS,
+  formatEventTitle,
   formatRetryCount,
   getAttemptChip,
   getUpcomingRetryAt,
@@ -37,7 +38,7 @@ export function AttemptSheet({ attempt, onClose }: AttemptSheetProps) {
 
   return (
     <Sheet
-      title={attempt.eventType}
+      title={formatEventTitle(attempt)}
       message={joinParts(formatDateTime(attempt.at, timeZone), formatRetryCount(attempt))}
       onClose={onClose}
       footer={

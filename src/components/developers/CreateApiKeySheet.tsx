@@ -77,7 +77,7 @@ export function CreateApiKeySheet({ onClose }: CreateApiKeySheetProps) {
         name="name"
         label="Name"
         icon={Tag}
-        placeholder="Counter POS"
+        placeholder="For example, Counter POS"
         autoCapitalize="sentences"
       />
       <SegmentedField

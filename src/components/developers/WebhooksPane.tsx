@@ -5,6 +5,7 @@ import { useCallback } from 'react';
 import { useWebhooksQuery } from '../../hooks/useWebhooks';
 import { useAppNavigation } from '../../navigation/hooks';
 import { Button, EmptyState, QueryList } from '../shared';
+import { CardListSkeleton } from './CardListSkeleton';
 import { PlanUsage } from './PlanUsage';
 import { WebhookCard } from './WebhookCard';
 
@@ -36,6 +37,7 @@ export function WebhooksPane({ onCreate }: WebhooksPaneProps) {
           <PlanUsage usedCount={page.endpointCount} limit={page.endpointLimit} noun="endpoint" />
         )
       }
+      skeleton={<CardListSkeleton />}
       emptyState={
         <EmptyState
           icon={Webhook}

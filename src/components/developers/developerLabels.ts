@@ -1,12 +1,14 @@
 import type {
   ApiKeyEnv,
   ApiRequestResponse,
+  DeliveryData,
   DeliveryEventType,
   WebhookAttemptResponse,
   WebhookFailure,
   WebhookResponse,
 } from '../../services/api/generated/endpoints.schemas';
 import type { Tone } from '../../theme';
+import { formatReference } from '../../utils/deliveryLabels';
 import { formatQuantity } from '../../utils/text';
 import { formatRelativeTime, getEpochMs } from '../../utils/time';
 import type { Option } from '../shared';
@@ -99,6 +101,12 @@ export function getAttemptChip({ statusCode, failure }: WebhookAttemptResponse):
     return { label: String(statusCode), tone: 'success' };
   }
   return { label: String(statusCode ?? FAILURE_TEXTS[failure].label), tone: 'danger' };
+}
+
+/** Writes "delivery.delivered #1048", or only the type for an event without a delivery. */
+export function formatEventTitle({ eventType, payload }: WebhookAttemptResponse): string {
+  const { data } = JSON.parse(payload) as { data: Partial<DeliveryData> };
+  return data.reference ? `${eventType} ${formatReference(data.reference)}` : eventType;
 }
 
 export function formatRetryCount({ attempt }: WebhookAttemptResponse): string {

@@ -2,6 +2,7 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState } from 'react';
 
 import { ApiRequestSheet } from '../../components/developers/ApiRequestSheet';
+import { CardListSkeleton } from '../../components/developers/CardListSkeleton';
 import {
   formatKeyPrefix,
   getRequestChip,
@@ -85,6 +86,7 @@ export function RequestLogScreen() {
             />
           )
         }
+        skeleton={<CardListSkeleton />}
         emptyState={emptyState}
       />
       {selectedRequest && (

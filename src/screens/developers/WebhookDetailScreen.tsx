@@ -5,6 +5,7 @@ import { useState } from 'react';
 
 import { AttemptList } from '../../components/developers/AttemptList';
 import { AttemptSheet } from '../../components/developers/AttemptSheet';
+import { CardListSkeleton } from '../../components/developers/CardListSkeleton';
 import { DeleteWebhookSheet } from '../../components/developers/DeleteWebhookSheet';
 import { ReplaySheet } from '../../components/developers/ReplaySheet';
 import { RotateSecretSheet } from '../../components/developers/RotateSecretSheet';
@@ -49,7 +50,7 @@ export function WebhookDetailScreen() {
             message="You can add a new one under Developers."
           />
         ) : (
-          <QueryFallback query={query} />
+          <QueryFallback query={query} skeleton={<CardListSkeleton />} />
         )}
       </ScrollScreen>
     );

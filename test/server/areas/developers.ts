@@ -77,7 +77,7 @@ export function buildFailedAttempt(
     eventId: 'evt_1',
     eventType: 'delivery.delivered',
     eventState: 'pending',
-    payload: '{"id":"evt_1"}',
+    payload: '{"id":"evt_1","data":{"reference":"1048"}}',
     attempt: 1,
     state: 'failed',
     failure: 'http_status',

@@ -1,7 +1,7 @@
-{% macro code_panel(title, code) %}
+{% macro code_panel(title, code, language) %}
 <figure class="panel">
   <figcaption>{{ title }}<button type="button" class="copy">Copy</button></figcaption>
-  <pre tabindex="0"><code>{{ code }}</code></pre>
+  <pre tabindex="0"><code>{{ highlight_code(code, language) }}</code></pre>
 </figure>
 {% endmacro %}
 

@@ -61,6 +61,11 @@ details.card > summary span { margin-left: 8px; color: var(--muted); font-weight
 .panel figcaption { display: flex; align-items: center; justify-content: space-between; min-height: 44px; padding-left: 16px; background: #2b2d31; font-size: 13px; font-weight: 600; }
 .panel pre { max-height: 440px; margin: 0; padding: 16px; overflow: auto; }
 .panel code { padding: 0; background: none; line-height: 1.6; }
+/* Pygments token classes: keys, strings, keywords and numbers, comments. */
+.panel :is(.nt, .nf) { color: #a8c7fa; }
+.panel :is(.s1, .s2, .sb, .sd) { color: #a6e3b8; }
+.panel :is(.k, .kc, .kd, .kn, .ow, .mi, .mf, .nv) { color: #ffb499; }
+.panel .c1 { color: #a3aab5; }
 .copy { min-height: 44px; padding: 0 16px; border: 0; background: none; color: #ffb499; font: inherit; cursor: pointer; }
 
 @media (min-width: 1000px) {

@@ -44,7 +44,7 @@
         <summary><strong>{{ guide.title }}</strong> <span>{{ guide.summary }}</span></summary>
         <div class="columns">
           <ol>{% for step in guide.steps %}<li>{{ step }}</li>{% endfor %}</ol>
-          {{ code_panel(guide.language, guide.code) }}
+          {{ code_panel(guide.language, guide.code, guide.language) }}
         </div>
       </details>
       {% endfor %}
@@ -57,15 +57,16 @@
           <h3>{{ operation.title }}</h3>
           <p class="route"><span class="method {{ operation.method | lower }}">{{ operation.method }}</span>{{ operation.path }}</p>
           <p>{{ format_text(operation.description) }}</p>
-          {% if operation.parameters %}<h4>Parameters</h4>{{ field_list(operation.parameters) }}{% endif %}
+          {% if operation.headers %}<h4>Headers</h4>{{ field_list(operation.headers) }}{% endif %}
+          {% if operation.query_fields %}<h4>Query</h4>{{ field_list(operation.query_fields) }}{% endif %}
           {% if operation.body_fields %}<h4>Body</h4>{{ field_list(operation.body_fields) }}{% endif %}
           {% if operation.response_fields %}
           <details><summary>Response fields</summary>{{ field_list(operation.response_fields, true) }}</details>
           {% endif %}
         </div>
         <div class="examples">
-          {{ code_panel("Request", operation.request_example) }}
-          {% if operation.response_example %}{{ code_panel("Response " ~ operation.status_code, operation.response_example) }}{% endif %}
+          {{ code_panel("Request", operation.request_example, "curl") }}
+          {% if operation.response_example %}{{ code_panel("Response " ~ operation.status_code, operation.response_example, "json") }}{% endif %}
         </div>
       </section>
       {% endfor %}
@@ -80,7 +81,7 @@
           <p>Repeat a request only after a 429, a 5xx or a timeout, and send the same <code>Idempotency-Key</code>.</p>
           <p>The list also holds the codes of the routes that only the Dropline app calls.</p>
         </div>
-        {{ code_panel("Response 422", error_example) }}
+        {{ code_panel("Response 422", error_example, "json") }}
       </section>
       <dl class="card fields">
         {% for error in errors %}

@@ -12,7 +12,7 @@
     </dl>
     <details><summary>Fields of an event</summary>{{ field_list(event_fields, true) }}</details>
   </div>
-  <div class="examples">{{ code_panel("Event", event_example) }}</div>
+  <div class="examples">{{ code_panel("Event", event_example, "json") }}</div>
 </section>
 <section class="card columns">
   <div>
@@ -21,8 +21,7 @@
     <p>Without a library, compare <code>Dropline-Signature</code> with <code>sha256=</code> and the hex HMAC-SHA256 of the body, keyed by the secret’s text.</p>
     <p>For 24 hours after you rotate a secret, both signature headers carry one value for each secret, separated by a space.</p>
   </div>
-  {% set verification_sample %}{% include "samples/verify_webhook.py.jinja" %}{% endset %}
-  <div class="examples">{{ code_panel("Python", verification_sample | forceescape) }}</div>
+  <div class="examples">{{ code_panel("Python", verification_sample, "python") }}</div>
 </section>
 <section class="card">
   <h3>Retries and order</h3>
