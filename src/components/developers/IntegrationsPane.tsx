@@ -13,6 +13,7 @@ import { useAppNavigation } from '../../navigation/hooks';
 import { colors } from '../../theme';
 import { openLink } from '../../utils/links';
 import { ListRow, QueryView, RowGroup, SectionTitle } from '../shared';
+import { StoreConnectionsSection } from '../stores/StoreConnectionsSection';
 
 const GUIDE_ICONS: Record<string, LucideIcon> = {
   website: Globe,
@@ -29,6 +30,7 @@ export function IntegrationsPane() {
     <QueryView query={query}>
       {({ items, referenceUrl }) => (
         <>
+          <StoreConnectionsSection />
           <SectionTitle title="Connect via API" />
           <RowGroup>
             {items.map(guide => (
