@@ -79,7 +79,7 @@ export function RouteCard({ form, locations, distanceKm, rangeError }: RouteCard
           tone="success"
           caption={joinParts('Drop-off', distanceKm !== undefined && formatDistance(distanceKm))}
           valueText={dropOff.address}
-          placeholder="Search address or set a pin"
+          placeholder="Search or set a pin"
           trailing={
             dropOff.address ? (
               <AppText variant="bodyStrong" color={colors.link}>

@@ -10,7 +10,7 @@ const STEM_OVERLAP = 14;
 
 /** A marker on a stem whose tip is the center of the parent view. */
 export function CenterPin({ kind }: { kind: 'pickup' | 'dropOff' }) {
-  const { height } = getMarkerSize(undefined);
+  const { height } = getMarkerSize({});
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.container]}>
       <View style={styles.dot} />
