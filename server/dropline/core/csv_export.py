@@ -1,5 +1,6 @@
 """Streams CSV files that Excel opens without changing a value or running a formula."""
 
+import asyncio
 import csv
 import io
 import re
@@ -19,10 +20,14 @@ BYTE_ORDER_MARK = "\ufeff"
 # Excel keeps a quoted cell that starts with a tab as text. Unlike an apostrophe, it is invisible.
 TEXT_PREFIX = "\t"
 
-FORMULA_START = re.compile(r"\s*[=+\-@\uff1d\uff0b\uff0d\uff20]")
-NUMBER_OR_DATE = re.compile(r"[\s.($]*\d[\d\s.,:/()%eE+-]*")
-# Excel drops leading zeros, and shows 12 or more digits in scientific notation.
-LOSSLESS_INTEGER = re.compile(r"[1-9]\d{0,10}")
+CONVERTED_BY_EXCEL = re.compile(
+    r"""
+    \s*[=+\-@\uff1d\uff0b\uff0d\uff20]  # A formula, also with a full-width sign.
+    | (?![1-9]\d{0,10}\Z)               # Up to 11 digits without a leading zero are shown as is,
+      [\s.($]*\d[\d\s.,:/()%eE+-]*\Z    # but anything else like a number or a date is not.
+    """,
+    re.VERBOSE,
+)
 
 # The `responses` argument of a route that returns `create_csv_response`.
 CSV_RESPONSES: dict[int | str, dict[str, Any]] = {
@@ -38,7 +43,8 @@ def create_csv_response(
     async def generate_chunks() -> AsyncIterator[str]:
         yield BYTE_ORDER_MARK + format_csv_rows([header])
         async for rows in row_batches:
-            yield format_csv_rows(rows)
+            # In a thread, so that a long export does not delay the process's other requests.
+            yield await asyncio.to_thread(format_csv_rows, rows)
 
     return StreamingResponse(
         generate_chunks(),
@@ -59,13 +65,7 @@ def format_csv_rows(rows: Iterable[CsvRow]) -> str:
 
 def _format_cell(cell: CsvCell) -> CsvCell:
     if isinstance(cell, str):
-        return TEXT_PREFIX + cell if _is_converted_by_excel(cell) else cell
+        return TEXT_PREFIX + cell if CONVERTED_BY_EXCEL.match(cell) else cell
     if isinstance(cell, datetime):
         return cell.replace(tzinfo=None).isoformat(" ", "seconds")
     return cell
-
-
-def _is_converted_by_excel(text: str) -> bool:
-    if FORMULA_START.match(text):
-        return True
-    return bool(NUMBER_OR_DATE.fullmatch(text)) and not LOSSLESS_INTEGER.fullmatch(text)

@@ -126,3 +126,19 @@ async def test_billing_shows_the_new_period_before_the_job_runs(business, clock)
     clock.advance(days=31)
 
     assert (await get_billing(business))["periodEnd"].startswith("2027-05-10")
+
+
+async def test_the_fee_of_a_locked_delivery_moves_to_the_next_invoice(
+    runtime, business, clock, run_job
+):
+    delivery = await finish_platform_delivery(runtime, business)
+    clock.advance(days=31)
+    async with runtime.begin() as uow:
+        await uow.session.execute(select(Delivery.id).with_for_update(key_share=True))
+        await run_job(RENEWAL_JOB)
+    clock.advance(days=30)
+
+    await run_job(RENEWAL_JOB)
+
+    [invoice] = await list_invoices(business)
+    assert (invoice["issuedAt"][:10], invoice["amount"]) == ("2027-05-10", delivery["feeFinal"])
