@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 
+import { DeliveryListSkeleton } from '../../components/deliveries/DeliveryListSkeleton';
 import { getOrderName, ReviewOrderCard } from '../../components/imports/ReviewOrderCard';
 import {
   Button,
@@ -112,6 +113,7 @@ export function ReviewQueueScreen() {
         items={query.data}
         keyExtractor={order => order.id}
         renderItem={({ item }) => <ReviewOrderCard order={item} onDismiss={setOrderToDismiss} />}
+        skeleton={<DeliveryListSkeleton />}
         header={
           <>
             <PillGroup

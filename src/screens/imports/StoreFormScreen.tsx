@@ -1,25 +1,19 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import Bike from 'lucide-react-native/icons/bike';
 import Store from 'lucide-react-native/icons/store';
 import Tag from 'lucide-react-native/icons/tag';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { PickupGate, type PickupChoices } from '../../components/imports/PickupGate';
-import {
-  FormScreen,
-  ListRow,
-  RowGroup,
-  SegmentedField,
-  SelectField,
-  TextField,
-} from '../../components/shared';
+import { MODE_OPTIONS } from '../../components/settings/modeOptions';
+import { FormScreen, ListRow, RowGroup, SelectField, TextField } from '../../components/shared';
 import { PLATFORMS } from '../../components/stores/storeAppearance';
 import { useSession } from '../../hooks/useSession';
 import { useCreateStoreMutation, useUpdateStoreMutation } from '../../hooks/useStoreConnections';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useAppNavigation, useRouteParams } from '../../navigation/hooks';
 import { DeliveryMode } from '../../services/api/generated/endpoints.schemas';
-import { createOptions, MODE_LABELS } from '../../utils/deliveryLabels';
 import { showToast } from '../../utils/toast';
 import { createRequiredTextSchema } from '../../utils/validation';
 
@@ -75,7 +69,7 @@ function StoreForm({ title, pickups }: StoreFormProps) {
             icon={icon}
             tone={tone}
             title="Orders arrive by themselves"
-            subtitle={`Choose how they go out. Next come three steps in your ${label} settings, with nothing to install.`}
+            subtitle={`Three steps in your ${label} settings, with nothing to install.`}
           />
         </RowGroup>
       )}
@@ -94,11 +88,12 @@ function StoreForm({ title, pickups }: StoreFormProps) {
         icon={Store}
         options={pickups.options}
       />
-      <SegmentedField
+      <SelectField
         control={form.control}
         name="mode"
         label="Who delivers"
-        options={createOptions(MODE_LABELS)}
+        icon={Bike}
+        options={MODE_OPTIONS}
       />
     </FormScreen>
   );

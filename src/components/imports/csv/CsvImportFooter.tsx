@@ -23,7 +23,7 @@ export function hasMissingColumn({ fields }: CsvPreview): boolean {
 
 function getHint(preview: CsvPreview, reviewCount: number): string | null {
   if (hasOpenQuestion(preview)) {
-    return 'Answer the question above to continue.';
+    return 'Choose an answer at the top to continue.';
   }
   return reviewCount > 0
     ? `${formatQuantity(reviewCount, 'order')} will wait in Needs attention.`

@@ -14,8 +14,8 @@ import {
   type CsvPreview,
 } from '../../../services/api/generated/endpoints.schemas';
 import type { PickedFile } from '../../../services/device.types';
-import { createOptions, MODE_LABELS } from '../../../utils/deliveryLabels';
 import { formatCount, formatQuantity } from '../../../utils/text';
+import { MODE_OPTIONS } from '../../settings/modeOptions';
 import {
   Button,
   EmptyState,
@@ -115,6 +115,7 @@ export function CsvPreviewStep({ file, pickups, onPickFile, onStarted }: CsvPrev
   );
   const listHeader = preview && (
     <>
+      <CsvFormatQuestions preview={preview} options={options} onChange={changeOptions} />
       <CsvSettings
         fileName={file.name}
         preview={preview}
@@ -123,7 +124,6 @@ export function CsvPreviewStep({ file, pickups, onPickFile, onStarted }: CsvPrev
         onPickFile={onPickFile}
         onOpenSheet={setOpenSheet}
       />
-      <CsvFormatQuestions preview={preview} options={options} onChange={changeOptions} />
       {preview.uncheckedAddressCount > 0 && (
         <Notice
           message={`We’ll look up ${formatQuantity(preview.uncheckedAddressCount, 'more address', 'more addresses')} during the import. Any that we can’t find will wait for a pin.`}
@@ -170,7 +170,7 @@ export function CsvPreviewStep({ file, pickups, onPickFile, onStarted }: CsvPrev
         <OptionSheet
           title="Who delivers"
           message="A row that names its own mode keeps it."
-          options={createOptions(MODE_LABELS)}
+          options={MODE_OPTIONS}
           value={mode}
           onChange={setMode}
           onClose={closeSheet}

@@ -8,10 +8,10 @@ import { tones } from '../../../theme';
 import { formatCount, formatQuantity } from '../../../utils/text';
 import {
   Button,
-  Card,
   DetailRow,
   EmptyState,
   ProgressBar,
+  RowGroup,
   ScrollScreen,
   StaleNotice,
   TopBar,
@@ -50,7 +50,7 @@ export function CsvProgressStep({ started }: { started: CsvImportResponse }) {
       {isComplete ? (
         <EmptyState
           icon={CircleCheck}
-          tone="success"
+          tone={importedCount > 0 ? 'success' : 'neutral'}
           title={`${formatQuantity(importedCount, 'delivery', 'deliveries')} created`}
           message={`We’ve been through all of ${fileName}.`}
         />
@@ -58,12 +58,12 @@ export function CsvProgressStep({ started }: { started: CsvImportResponse }) {
         <EmptyState
           icon={FileUp}
           title={`Importing ${formatCount(checkedCount)} of ${formatCount(orderCount)}`}
-          message="You can leave this screen. The import carries on."
+          message="It carries on if you leave this screen."
         >
           <ProgressBar ratio={checkedCount / orderCount} accessibilityLabel="Import progress" />
         </EmptyState>
       )}
-      <Card>
+      <RowGroup>
         <DetailRow label="Deliveries created" value={formatCount(importedCount)} />
         <DetailRow
           label="Need attention"
@@ -72,7 +72,7 @@ export function CsvProgressStep({ started }: { started: CsvImportResponse }) {
         />
         <DetailRow label="Already imported" value={formatCount(otherCounts.duplicateCount)} />
         <DetailRow label="Skipped" value={formatCount(otherCounts.skippedCount)} />
-      </Card>
+      </RowGroup>
     </ScrollScreen>
   );
 }

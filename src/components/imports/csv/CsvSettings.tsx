@@ -4,8 +4,8 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Store from 'lucide-react-native/icons/store';
 
 import type { CsvPreview, DeliveryMode } from '../../../services/api/generated/endpoints.schemas';
-import { MODE_LABELS } from '../../../utils/deliveryLabels';
 import { formatQuantity, joinParts } from '../../../utils/text';
+import { MODE_OPTIONS } from '../../settings/modeOptions';
 import { ListRow, RowGroup } from '../../shared';
 import { LAYOUT_LABELS } from './csvLabels';
 
@@ -74,7 +74,7 @@ export function CsvSettings({
         icon={Bike}
         tone="neutral"
         title="Who delivers"
-        subtitle={MODE_LABELS[mode]}
+        subtitle={MODE_OPTIONS.find(option => option.value === mode)?.label}
         onPress={() => onOpenSheet('mode')}
       />
     </RowGroup>
