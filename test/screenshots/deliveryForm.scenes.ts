@@ -144,3 +144,26 @@ test('try again', async ({ page, business, openApp, capture }) => {
   await page.getByText('Arrives by').waitFor();
   await capture('try-again');
 });
+
+test('no courier and no location', async ({ page, business, openApp, capture, network }) => {
+  await network.respond('/quotes', {
+    distanceKm: 2.1,
+    fee: '132.00',
+    currency: 'UYU',
+    etaAt: new Date().toISOString(),
+    hasCourierNearby: false,
+  });
+  await openApp(business);
+  await getButton(page, 'Create delivery').click();
+  await getButton(page, /Drop-off/).click();
+  await pickAddress(page, 'Colonia 1325', 'drop-off');
+  await page.getByRole('radio', { name: 'Platform' }).click();
+  await page.getByText('No courier is on shift').waitFor();
+  await capture('no-courier');
+
+  await network.respond('/locations', { items: [], nextCursor: null });
+  await openApp(business);
+  await getButton(page, 'Create delivery').click();
+  await page.getByText('Add a pickup location first').waitFor();
+  await capture('no-location');
+});
