@@ -3,8 +3,9 @@
 from collections.abc import Iterable, Sequence
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, or_, select
+from sqlalchemy import ARRAY, Text, all_, bindparam, func, or_, select
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import aliased
 
 from dropline.core.geometry import Point, compute_distance_km
 from dropline.core.runtime import UnitOfWork
@@ -15,6 +16,8 @@ from dropline.geo.towns import Country
 
 MAX_KEY_LENGTH = 500
 MAX_PIN_RESULTS = 20
+# Bounds the work when a short text resembles thousands of pins.
+MAX_SCANNED_PINS = 200
 MIN_SEARCH_LENGTH = 3
 # The same text this far from the pickup is an address in another city.
 MAX_PIN_DISTANCE_KM = 60
@@ -36,7 +39,28 @@ SELECT_PINS_BY_FIRST_SEGMENT = (
         PinnedAddress.address_key >= bindparam("first_key"),
         PinnedAddress.address_key < bindparam("end_key"),
     )
-    .limit(200)
+    .limit(MAX_SCANNED_PINS)
+)
+_SimilarPin = aliased(
+    PinnedAddress,
+    select(PinnedAddress)
+    .where(
+        PinnedAddress.partner_id == bindparam("partner_id"),
+        PinnedAddress.address_key.bool_op("%>")(bindparam("key", type_=Text)),
+        PinnedAddress.address_key.bool_op("~")(
+            all_(bindparam("number_patterns", type_=ARRAY(Text)))
+        ),
+    )
+    .limit(MAX_SCANNED_PINS)
+    .subquery(),
+)
+SELECT_SIMILAR_PINS = (
+    select(_SimilarPin)
+    .order_by(
+        func.word_similarity(bindparam("key", type_=Text), _SimilarPin.address_key).desc(),
+        _SimilarPin.updated_at.desc(),
+    )
+    .limit(MAX_PIN_RESULTS)
 )
 
 
@@ -77,27 +101,9 @@ async def search_pins(uow: UnitOfWork, partner_id: UUID, text: str) -> Sequence[
     key = build_address_key(text).replace(",", "")
     if len(key) < MIN_SEARCH_LENGTH:
         return []
-    numbers = [term for term in key.split() if term.isdecimal()]
-    similar_pins = (
-        select(PinnedAddress.address_key)
-        .where(
-            PinnedAddress.partner_id == partner_id,
-            PinnedAddress.address_key.bool_op("%>")(key),
-            *(PinnedAddress.address_key.regexp_match(rf"\m{number}\M") for number in numbers),
-        )
-        # Bounds the sort when a short text resembles thousands of pins.
-        .limit(200)
-    )
-    statement = (
-        select(PinnedAddress)
-        .where(PinnedAddress.partner_id == partner_id, PinnedAddress.address_key.in_(similar_pins))
-        .order_by(
-            func.word_similarity(key, PinnedAddress.address_key).desc(),
-            PinnedAddress.updated_at.desc(),
-        )
-        .limit(MAX_PIN_RESULTS)
-    )
-    return (await uow.session.scalars(statement)).all()
+    number_patterns = [rf"\m{term}\M" for term in key.split() if term.isdecimal()]
+    parameters = {"partner_id": partner_id, "key": key, "number_patterns": number_patterns}
+    return (await uow.session.scalars(SELECT_SIMILAR_PINS, parameters)).all()
 
 
 async def find_pin(

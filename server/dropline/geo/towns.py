@@ -41,12 +41,17 @@ class TownIndex:
         return list(dict.fromkeys(towns))
 
 
+_indexes_by_country: dict[str, TownIndex] = {}
+
+
 async def get_town_index(country_code: str) -> TownIndex:
     """The first call parses 16 MB of JSON, so it runs in a thread."""
-    return await to_thread.run_sync(_build_town_index, country_code)
+    if country_code not in _indexes_by_country:
+        index = await to_thread.run_sync(_build_town_index, country_code)
+        _indexes_by_country[country_code] = index
+    return _indexes_by_country[country_code]
 
 
-@cache
 def _build_town_index(country_code: str) -> TownIndex:
     country = _load_countries()[country_code]
     towns_by_key = defaultdict(list)
