@@ -31,6 +31,7 @@ function getRiderPosition({ lastLat, lastLng, lastSeenAt }: RiderResponse): Assi
     : undefined;
 }
 
+/** Sorted by name, those without a position last. */
 export function listAssignees(
   deliveries: DeliveryResponse[],
   positions: DeliveryFeed['positions'],
@@ -57,7 +58,10 @@ export function listAssignees(
       });
     }
   }
-  return [...assignees.values()].sort((first, second) => first.name.localeCompare(second.name));
+  return [...assignees.values()].sort(
+    (first, second) =>
+      Number(!first.position) - Number(!second.position) || first.name.localeCompare(second.name),
+  );
 }
 
 export function needsAssignee(delivery: DeliveryResponse, now: number): boolean {
@@ -76,14 +80,21 @@ export function getDropOff({ dropLat, dropLng }: DeliveryResponse): Coordinates 
   return { lat: dropLat, lng: dropLng };
 }
 
-/** Returns what is left of a trip: the assignee, the pickups still due, then the drop-offs. */
+function getPickup({ pickupLat, pickupLng }: DeliveryResponse): Coordinates {
+  return { lat: pickupLat, lng: pickupLng };
+}
+
+/** Returns what is left of a trip: the parcels in hand first, then those still to pick up. */
 export function getRemainingRoute(
   deliveries: DeliveryResponse[],
   position: Coordinates | undefined,
 ): Coordinates[] {
-  const pickups = deliveries
-    .filter(({ pickedUpAt }) => pickedUpAt === null || !position)
-    .map(({ pickupLat, pickupLng }) => ({ lat: pickupLat, lng: pickupLng }));
-  const start = position ? [{ lat: position.lat, lng: position.lng }] : [];
-  return [...start, ...pickups, ...deliveries.map(getDropOff)];
+  const carried = deliveries.filter(({ pickedUpAt }) => pickedUpAt !== null);
+  const waiting = deliveries.filter(({ pickedUpAt }) => pickedUpAt === null);
+  return [
+    ...(position ? [{ lat: position.lat, lng: position.lng }] : carried.map(getPickup)),
+    ...carried.map(getDropOff),
+    ...waiting.map(getPickup),
+    ...waiting.map(getDropOff),
+  ];
 }

@@ -72,7 +72,7 @@ test('stops', async ({ page, business, network, capture }) => {
   const photo = { name: 'door.png', mimeType: 'image/png', buffer: await page.screenshot() };
   await page.getByLabel('Photo (optional').setInputFiles(photo);
   await page.getByRole('button', { name: 'Confirm delivery' }).click();
-  await page.getByText('Ask the customer for the PIN').waitFor();
+  await page.getByText('Ask the customer for their PIN').waitFor();
   await capture('deliver-error');
 
   await page.keyboard.press('Escape');

@@ -1,5 +1,7 @@
 from datetime import timedelta
 
+from sqlalchemy import func, select
+
 from dropline.core.runtime import Job, Runtime
 from dropline.couriers.automation import AUTO_ASSIGN_RULE, AUTO_HANDOFF_RULE
 from dropline.couriers.dispatch import (
@@ -9,6 +11,8 @@ from dropline.couriers.dispatch import (
 )
 from dropline.couriers.rules import run_rule
 from dropline.deliveries.changes import DISPATCH_JOB
+
+TRY_DISPATCH_LOCK = select(func.pg_try_advisory_xact_lock(func.hashtext(DISPATCH_JOB)))
 
 # In this order, an own rider comes before a handoff, and a job that a rule has just released or
 # handed off finds its courier in the same run.
@@ -22,8 +26,15 @@ RULES = (
 
 
 async def dispatch_deliveries(runtime: Runtime) -> None:
-    for rule in RULES:
-        await run_rule(runtime, rule)
+    """Run the rules, unless another worker is running them.
+
+    A burst of writes would otherwise occupy every worker with the same backlog. The next periodic
+    run covers a write that the running one has missed.
+    """
+    async with runtime.begin() as uow:
+        if await uow.session.scalar(TRY_DISPATCH_LOCK):
+            for rule in RULES:
+                await run_rule(runtime, rule)
 
 
 JOBS = [Job(DISPATCH_JOB, dispatch_deliveries, timedelta(seconds=10))]

@@ -3,8 +3,11 @@ from datetime import datetime, timedelta
 
 import pytest
 
+from dropline.couriers.dispatch import COURIER_ASSIGNMENT_RULE
+from dropline.couriers.rules import run_rule
 from dropline.couriers.schemas import CourierUpdate
 from dropline.couriers.service import update_courier
+from dropline.couriers.tasks import TRY_DISPATCH_LOCK
 
 
 async def deactivate_courier(runtime, courier):
@@ -199,13 +202,23 @@ async def test_finished_job_has_the_quoted_fee(business, add_courier, create_job
     assert (await business.get_delivery(job))["feeFinal"] == job["feeQuoted"]
 
 
-async def test_concurrent_dispatches_respect_the_capacity(
-    business, other_business, add_courier, run_dispatch
+async def test_dispatch_yields_to_one_that_is_running(add_courier, create_job, runtime):
+    await add_courier()
+
+    async with runtime.begin() as uow:
+        await uow.session.scalar(TRY_DISPATCH_LOCK)
+        job = await create_job()
+
+    assert job["courierName"] is None
+
+
+async def test_concurrent_assignments_respect_the_capacity(
+    business, other_business, add_courier, runtime
 ):
     courier = await add_courier(capacity=2)
     for partner in (business, other_business) * 3:
         await partner.create_delivery(mode="platform")
 
-    await asyncio.gather(*(run_dispatch() for _ in range(4)))
+    await asyncio.gather(*(run_rule(runtime, COURIER_ASSIGNMENT_RULE) for _ in range(4)))
 
     assert len(await courier.list_stops()) == 2
