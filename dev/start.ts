@@ -1,4 +1,4 @@
-// `npm run dev [-- --reset] [--no-demo] [--no-metro]`
+// `npm run dev [-- --reset] [--no-demo] [--no-metro] [--no-simulator]`
 import { findMissingPrerequisite, findPortConflict } from './prerequisites';
 import { defineServerProcess, prepareDatabase, startProcesses } from './processes';
 import { DATABASE_URL, getLocalUrl, PORTS, REDIS_URL } from './settings';
@@ -12,9 +12,13 @@ const PROCESSES = [
   defineServerProcess('receiver', 'dev.webhook_receiver'),
   { name: 'preview', command: 'tsx dev/preview/serve.ts' },
 ];
-const METRO_PROCESS = {
-  name: 'metro',
-  command: `react-native start --no-interactive --port ${PORTS.METRO_PORT}`,
+/** Each key is the flag that leaves the process out. */
+const OPTIONAL_PROCESSES = {
+  '--no-metro': {
+    name: 'metro',
+    command: `react-native start --no-interactive --port ${PORTS.METRO_PORT}`,
+  },
+  '--no-simulator': defineServerProcess('simulator', 'dev.simulator'),
 };
 
 const ADDRESSES = {
@@ -39,7 +43,7 @@ async function startDevelopment(flags: string[]): Promise<boolean> {
   }
 
   Object.assign(process.env, PORTS, { DATABASE_URL, REDIS_URL });
-  if (!(await prepareDatabase(flags.filter(flag => flag !== '--no-metro')))) {
+  if (!(await prepareDatabase(flags.filter(flag => !(flag in OPTIONAL_PROCESSES))))) {
     return false;
   }
 
@@ -47,8 +51,10 @@ async function startDevelopment(flags: string[]): Promise<boolean> {
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.on(signal, () => (wasInterrupted = true));
   }
-  const definitions = flags.includes('--no-metro') ? PROCESSES : [...PROCESSES, METRO_PROCESS];
-  const group = startProcesses(definitions, process.stdout);
+  const optionalProcesses = Object.entries(OPTIONAL_PROCESSES)
+    .filter(([flag]) => !flags.includes(flag))
+    .map(([, definition]) => definition);
+  const group = startProcesses([...PROCESSES, ...optionalProcesses], process.stdout);
   await Promise.all([`${API_URL}/health`, PREVIEW_URL].map(group.waitUntilReachable)).then(
     printAddresses,
     error => console.error(error.message),

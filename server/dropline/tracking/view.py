@@ -42,7 +42,7 @@ OUTCOMES = {
     ),
 }
 PROGRESS_DESCRIPTIONS = {
-    DeliveryStatus.CREATED: "Follow your order here once it’s on the way.",
+    DeliveryStatus.CREATED: "Follow your order on this page.",
     DeliveryStatus.ASSIGNED: "A rider will pick up your order.",
     DeliveryStatus.PICKED_UP: "The rider has your order and leaves soon.",
     DeliveryStatus.IN_TRANSIT: "Your order is on the way.",

@@ -4,7 +4,12 @@ import re
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import update
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.ext.asyncio import AsyncSession
 
+from dropline.core.regions import REGIONS
+from dropline.partners.models import Partner
 from tests.support.portal import open_rider_portal
 
 
@@ -105,6 +110,16 @@ async def test_cash_due_is_shown_in_the_local_currency(business, get_page):
     assert "Have $1,840.50 ready in cash" in page
 
 
+@pytest.mark.parametrize(("country", "currency"), REGIONS.countries.items())
+async def test_cash_due_is_shown_in_every_country(business, get_page, runtime, country, currency):
+    async with runtime.begin() as uow:
+        await uow.session.execute(update(Partner).values(country=country, currency=currency))
+
+    page = await get_page(await business.create_delivery(codAmount="5.00"))
+
+    assert re.search(r"Have \S+5\.00 ready in cash", page)
+
+
 async def test_users_text_stays_text(business, get_page):
     page = await get_page(await business.create_delivery(reference="<b>A&B</b>"))
 
@@ -130,3 +145,15 @@ async def test_unknown_token_gets_the_not_found_page(anonymous_client, token):
 
     assert response.status_code == 404
     assert "We can’t find this delivery" in response.text
+
+
+async def test_database_outage_gets_the_error_page(anonymous_client, monkeypatch):
+    async def refuse_connection(*arguments):
+        raise OperationalError("SELECT", None, ConnectionRefusedError())
+
+    monkeypatch.setattr(AsyncSession, "execute", refuse_connection)
+
+    response = await anonymous_client.get("/track/any-token")
+
+    assert response.status_code == 503
+    assert "Tracking isn’t available right now" in response.text

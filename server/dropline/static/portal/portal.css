@@ -110,8 +110,17 @@
   gap: 6px;
 }
 
+.stop-header {
+  align-items: flex-start;
+  gap: 4px;
+}
+
+.stop-header .chip {
+  padding-inline: 8px;
+}
+
 .status {
-  margin-left: auto;
+  flex: none;
 }
 
 .place {

@@ -80,7 +80,10 @@ main {
 }
 
 .reference {
-  max-width: 40%;
+  max-width: 42%;
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
 }
 
 .headline p {

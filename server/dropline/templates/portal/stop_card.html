@@ -1,8 +1,10 @@
 <template id="stop-card">
   <article class="card stop">
-    <div class="row chips">
-      <span class="reference" data-text="reference"></span>
-      <span class="chip" data-tone="warning" data-text="cash"></span>
+    <div class="row stop-header">
+      <div class="row grow chips">
+        <span class="reference" data-text="reference"></span>
+        <span class="chip" data-tone="warning" data-text="cash"></span>
+      </div>
       <span class="chip status" data-text="status"></span>
     </div>
 

@@ -25,7 +25,7 @@
   {% endif %}
 </div>
 <p id="offline" class="banner" data-tone="warning" role="status" hidden>
-  {{ icon("wifi-off") }} No connection. Showing the last update.
+  {{ icon("wifi-off") }} No connection. Retrying…
 </p>
 <main
   id="sheet"
