@@ -98,8 +98,8 @@ test('offline, the markers stay under the offline banner', async () => {
   await renderLiveMap();
   await screen.findByLabelText('#1048, Lucía Pereira');
 
-  await goOffline();
+  goOffline();
 
-  expect(await screen.findByText(/^Offline/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Offline/)).toBeOnTheScreen();
   expect(screen.getByLabelText('#1048, Lucía Pereira')).toBeOnTheScreen();
 });
