@@ -29,10 +29,10 @@ const NAVIGATION_THEME: Theme = {
   colors: { ...DefaultTheme.colors, primary: colors.primary, background: colors.background },
 };
 
-function renderScreens(screens: Partial<Record<string, ComponentType>>) {
-  return Object.entries(screens).map(
-    ([name, screen]) => screen && <Stack.Screen key={name} name={name} component={screen} />,
-  );
+function renderScreens(screens: Record<string, ComponentType>) {
+  return Object.entries(screens).map(([name, screen]) => (
+    <Stack.Screen key={name} name={name} component={screen} />
+  ));
 }
 
 function SignedOutStack() {

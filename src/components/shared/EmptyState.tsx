@@ -2,13 +2,15 @@ import type { LucideIcon } from 'lucide-react-native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing, type Tone } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { AppText } from './AppText';
 import { IconCircle } from './Avatar';
 import { Button } from './Button';
+
+const COMPACT_WINDOW_HEIGHT = 700;
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -30,9 +32,10 @@ interface ErrorStateProps {
 }
 
 export function EmptyState({ icon, title, message, tone = 'accent', children }: EmptyStateProps) {
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   return (
-    <View style={styles.container}>
-      <IconCircle icon={icon} tone={tone} size={104} />
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
+      <IconCircle icon={icon} tone={tone} size={isCompact ? 64 : 104} />
       <View style={styles.block}>
         <AppText role="heading" variant="heading" align="center">
           {title}
@@ -77,5 +80,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xxxl,
     paddingHorizontal: spacing.lg,
   },
+  compactContainer: { gap: spacing.md, paddingVertical: spacing.md },
   block: { width: '100%', maxWidth: 300, gap: spacing.sm },
 });

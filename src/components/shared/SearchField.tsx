@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: sizes.touchTarget,
     padding: 0,
-    fontSize: typography.bodyLarge.fontSize,
+    fontSize: typography.body.fontSize,
     color: colors.text,
     outlineWidth: 0,
     outlineStyle: 'solid',
