@@ -69,3 +69,16 @@ test('riders loading and failed', async ({ page, business, openApp, network, cap
   await page.getByRole('button', { name: 'Retry' }).waitFor();
   await capture('riders-error');
 });
+
+test('location in use', async ({ page, business, openApp, capture }) => {
+  await createDelivery(business);
+  await openApp(business);
+  await openMoreEntry(page, 'Locations');
+  await page.getByText('Main kitchen').waitFor();
+  await capture('location-card');
+  await pressRow(page, 'Main kitchen');
+  await pressRow(page, 'Delete location');
+  await pressRow(page, 'Delete location');
+  await page.getByText('has active deliveries').waitFor();
+  await capture('location-delete-refused');
+});
