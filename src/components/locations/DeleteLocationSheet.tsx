@@ -25,7 +25,7 @@ export function DeleteLocationSheet({ location, onClose }: DeleteLocationSheetPr
     <ConfirmSheet
       icon={Trash}
       title={`Delete ${location.label}?`}
-      message="New deliveries can’t be picked up here, also those from your shop or POS. Past deliveries keep its name and address."
+      message="It can no longer be used for pickups, in the app or by your shop or POS. Past deliveries keep its name and address."
       confirmLabel="Delete location"
       isDestructive
       isLoading={deletion.isPending}
