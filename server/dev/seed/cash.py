@@ -4,9 +4,8 @@ from datetime import datetime, timedelta
 from zoneinfo import ZoneInfo
 
 from dev.seed.business import Demo
-from dropline.auth.caller import Caller
+from dropline.auth.caller import OPERATOR_ACTOR, Caller
 from dropline.cash_settlements.balances import get_balances
-from dropline.cash_settlements.commands import OPERATOR_ACTOR
 from dropline.cash_settlements.schemas import CashHandover
 from dropline.cash_settlements.service import settle_cash
 from dropline.members.models import Role

@@ -6,6 +6,9 @@ from dropline.core.errors import ForbiddenError
 from dropline.members.models import Member
 from dropline.partners.models import Partner
 
+# The actor of changes that the operator makes with the CLI.
+OPERATOR_ACTOR = "Dropline operator"
+
 
 @dataclass(frozen=True)
 class Caller:

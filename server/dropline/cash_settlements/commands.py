@@ -4,7 +4,7 @@ from uuid import UUID
 import typer
 from pydantic import ValidationError
 
-from dropline.auth.caller import Caller
+from dropline.auth.caller import OPERATOR_ACTOR, Caller
 from dropline.cash_settlements.balances import list_courier_held_cash
 from dropline.cash_settlements.models import CashSettlement
 from dropline.cash_settlements.schemas import CashHandover
@@ -13,8 +13,6 @@ from dropline.core.commands import run_command
 from dropline.core.errors import InvalidInputError, NotFoundError
 from dropline.core.runtime import UnitOfWork
 from dropline.partners.models import Partner
-
-OPERATOR_ACTOR = "Dropline operator"
 
 cli = typer.Typer(no_args_is_help=True)
 

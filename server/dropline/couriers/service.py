@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from dropline.auth.caller import OPERATOR_ACTOR
 from dropline.core.database import generate_id
 from dropline.core.errors import NotFoundError
 from dropline.core.runtime import UnitOfWork
@@ -23,8 +24,6 @@ from dropline.deliveries.models import (
 from dropline.deliveries.requests import StatusChange
 from dropline.deliveries.transitions import change_status
 from dropline.riders.models import Rider
-
-OPERATOR_ACTOR = "Platform operator"
 
 
 async def create_courier(uow: UnitOfWork, request: CourierCreate) -> Rider:
