@@ -3,7 +3,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { colors, spacing, tones } from '../../theme';
+import { colors, spacing, tones, typography } from '../../theme';
 import type { Metric } from '../../utils/analyticsMetrics';
 import { EMPTY_VALUE } from '../../utils/text';
 import { AppText, Card, Row } from '../shared';
@@ -44,6 +44,7 @@ export function MetricCard({ metric }: MetricCardProps) {
           variant={value.length > MAX_LARGE_VALUE_LENGTH ? 'subheading' : 'heading'}
           numberOfLines={1}
           adjustsFontSizeToFit
+          style={styles.value}
         >
           {value}
         </AppText>
@@ -54,10 +55,13 @@ export function MetricCard({ metric }: MetricCardProps) {
 }
 
 function ChangeLabel({ metric: { change, betterDirection } }: MetricCardProps) {
-  if (!change?.direction) {
+  if (!change) {
+    return null;
+  }
+  if (!change.direction) {
     return (
       <AppText variant="caption" isMuted>
-        {change ? 'No change' : EMPTY_VALUE}
+        No change
       </AppText>
     );
   }
@@ -87,6 +91,7 @@ const styles = StyleSheet.create({
   third: { flexGrow: 1, flexBasis: '30%' },
   half: { flexGrow: 1, flexBasis: '45%' },
   card: { flexGrow: 1, padding: spacing.md, borderRadius: 20 },
-  content: { flexGrow: 1, justifyContent: 'space-between', gap: 2 },
+  content: { gap: 2 },
+  value: { lineHeight: typography.heading.lineHeight },
   change: { gap: 2 },
 });

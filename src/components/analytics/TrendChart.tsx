@@ -64,7 +64,7 @@ export function TrendChart({ summary: { series, interval } }: TrendChartProps) {
           <AppText variant="bodyStrong">
             {formatQuantity(selectedPoint.totalCount, 'delivery', 'deliveries')}
           </AppText>
-          {` · ${formatCount(selectedPoint.completedCount)} completed`}
+          {` · ${formatCount(selectedPoint.completedCount)}\u00A0completed`}
         </AppText>
       )}
       <View style={styles.chart}>
