@@ -15,7 +15,7 @@ export function StoreRow({ connection, onPress }: StoreRowProps) {
       tone={tone}
       title={connection.name}
       subtitle={describeLastOrder(connection)}
-      trailing={<Chip hasDot {...getStoreStatus(connection)} />}
+      trailing={<Chip {...getStoreStatus(connection)} />}
       onPress={onPress}
     />
   );

@@ -16,10 +16,10 @@ export const PLATFORMS: Record<StorePlatform, { label: string; icon: LucideIcon;
 
 export function getStoreStatus(connection: StoreConnectionResponse): { label: string; tone: Tone } {
   if (!connection.hasSecret) {
-    return { label: 'Finish setup', tone: 'warning' };
+    return { label: 'Set up', tone: 'warning' };
   }
   if (connection.rejectedAt) {
-    return { label: 'Wrong secret', tone: 'danger' };
+    return { label: 'Error', tone: 'danger' };
   }
   return connection.lastOrderAt
     ? { label: 'Connected', tone: 'success' }
