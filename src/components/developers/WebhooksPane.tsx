@@ -42,7 +42,7 @@ export function WebhooksPane({ onCreate }: WebhooksPaneProps) {
         <EmptyState
           icon={Webhook}
           title="No webhooks yet"
-          message="Add an endpoint and your systems hear about every status change as it happens."
+          message="Your systems hear about every status change as it happens."
         >
           <Button label="Add your first endpoint" onPress={onCreate} requiresNetwork />
         </EmptyState>
