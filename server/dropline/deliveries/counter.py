@@ -60,6 +60,11 @@ async def lock_counter(
     return timestamps, range(next_reference - reference_count, next_reference)
 
 
+async def release_references(uow: UnitOfWork, caller: Caller, reference_count: int) -> None:
+    """Give back the last `reference_count` numbers, so that refused deliveries leave no gap."""
+    await lock_counter(uow, caller, change_count=0, reference_count=-reference_count)
+
+
 async def find_used_references(
     uow: UnitOfWork, caller: Caller, references: Collection[str], *, is_test: bool
 ) -> set[str]:

@@ -172,8 +172,10 @@ async def _insert_drafts(
         limit_error = DeliveryLimitError(
             "usedDeliveries has reached the plan's monthlyDeliveryLimit"
         )
-        errors |= {draft.index: limit_error for draft in drafts[granted_count:]}
-        drafts = drafts[:granted_count]
+        drafts, refused_drafts = drafts[:granted_count], drafts[granted_count:]
+        errors |= {draft.index: limit_error for draft in refused_drafts}
+        if unused_count := sum(draft.request.reference is None for draft in refused_drafts):
+            await counter.release_references(uow, caller, unused_count)
     if not drafts:
         return errors
 

@@ -91,3 +91,11 @@ async def test_creations_that_race_the_renewal_count_in_the_new_period(
     await asyncio.gather(*creations, run_job("billing.renew_subscriptions"))
 
     assert (await get_billing(business))["usedDeliveries"] == 6
+
+
+async def test_a_refused_creation_uses_no_reference_number(runtime, business):
+    await set_used_deliveries(runtime, business, 100)
+    await business.post_delivery()
+    await change_plan(business, "growth")
+
+    assert (await business.create_delivery())["reference"] == "1001"
