@@ -7,13 +7,13 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
+import { PushListener } from '../components/alerts/PushListener';
+import { UpgradePrompt } from '../components/billing/UpgradePrompt';
 import { useSessionRefresh } from '../hooks/useSession';
 import { useSessionStore } from '../store/session.store';
 import { colors } from '../theme';
-import { authArea } from './areas/auth';
-import { onboardingArea } from './areas/onboarding';
-import { CONSOLE_AREAS } from './consoleAreas';
 import { ConsoleTabs } from './ConsoleTabs';
+import { AUTH_SCREENS, CONSOLE_SCREENS, ONBOARDING_SCREENS } from './stackScreens';
 
 export interface AppNavigatorProps {
   /** The routes to open on, in place of the first screen. */
@@ -37,9 +37,7 @@ function renderScreens(screens: Record<string, ComponentType>) {
 
 function SignedOutStack() {
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
-      {renderScreens(authArea.screens)}
-    </Stack.Navigator>
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>{renderScreens(AUTH_SCREENS)}</Stack.Navigator>
   );
 }
 
@@ -48,10 +46,11 @@ function SignedInStack({ needsOnboarding }: { needsOnboarding: boolean }) {
   return (
     <>
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
-        {renderScreens(needsOnboarding ? onboardingArea.screens : { Tabs: ConsoleTabs })}
-        {CONSOLE_AREAS.map(area => renderScreens(area.screens))}
+        {renderScreens(needsOnboarding ? ONBOARDING_SCREENS : { Tabs: ConsoleTabs })}
+        {renderScreens(CONSOLE_SCREENS)}
       </Stack.Navigator>
-      {CONSOLE_AREAS.map(({ overlay: Overlay }, index) => Overlay && <Overlay key={index} />)}
+      <PushListener />
+      <UpgradePrompt />
     </>
   );
 }

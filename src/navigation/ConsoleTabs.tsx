@@ -8,12 +8,12 @@ import Package from 'lucide-react-native/icons/package';
 import type { ComponentType } from 'react';
 
 import { useSession } from '../hooks/useSession';
+import { AnalyticsScreen } from '../screens/analytics/AnalyticsScreen';
+import { DeliveriesScreen } from '../screens/deliveries/DeliveriesScreen';
+import { DevelopersScreen } from '../screens/developers/DevelopersScreen';
+import { RidersScreen } from '../screens/riders/RidersScreen';
+import { MoreScreen } from '../screens/settings/MoreScreen';
 import type { Permission } from '../services/session.types';
-import { analyticsArea } from './areas/analytics';
-import { deliveriesArea } from './areas/deliveries';
-import { developersArea } from './areas/developers';
-import { ridersArea } from './areas/riders';
-import { settingsArea } from './areas/settings';
 import { FloatingTabBar } from './FloatingTabBar';
 import type { TabParamList } from './routes.types';
 
@@ -21,30 +21,15 @@ interface TabDefinition {
   name: keyof TabParamList;
   icon: LucideIcon;
   permission: Permission;
-  screen: ComponentType | undefined;
+  screen: ComponentType;
 }
 
 const TABS: TabDefinition[] = [
-  {
-    name: 'Deliveries',
-    icon: Package,
-    permission: 'deliveries:read',
-    screen: deliveriesArea.tabScreen,
-  },
-  { name: 'Riders', icon: Bike, permission: 'fleet:write', screen: ridersArea.tabScreen },
-  {
-    name: 'Analytics',
-    icon: ChartLine,
-    permission: 'analytics:read',
-    screen: analyticsArea.tabScreen,
-  },
-  {
-    name: 'Developers',
-    icon: CodeXml,
-    permission: 'developers:manage',
-    screen: developersArea.tabScreen,
-  },
-  { name: 'More', icon: Menu, permission: 'account:use', screen: settingsArea.tabScreen },
+  { name: 'Deliveries', icon: Package, permission: 'deliveries:read', screen: DeliveriesScreen },
+  { name: 'Riders', icon: Bike, permission: 'fleet:write', screen: RidersScreen },
+  { name: 'Analytics', icon: ChartLine, permission: 'analytics:read', screen: AnalyticsScreen },
+  { name: 'Developers', icon: CodeXml, permission: 'developers:manage', screen: DevelopersScreen },
+  { name: 'More', icon: Menu, permission: 'account:use', screen: MoreScreen },
 ];
 
 const Tabs = createBottomTabNavigator<TabParamList>();
@@ -59,17 +44,14 @@ export function ConsoleTabs() {
   const { permissions } = useSession();
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      {TABS.filter(tab => permissions.includes(tab.permission)).map(
-        ({ name, icon, screen }) =>
-          screen && (
-            <Tabs.Screen
-              key={name}
-              name={name}
-              component={screen}
-              options={{ tabBarIcon: createIconRenderer(icon) }}
-            />
-          ),
-      )}
+      {TABS.filter(tab => permissions.includes(tab.permission)).map(({ name, icon, screen }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={screen}
+          options={{ tabBarIcon: createIconRenderer(icon) }}
+        />
+      ))}
     </Tabs.Navigator>
   );
 }

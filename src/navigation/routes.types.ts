@@ -1,20 +1,27 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
-import type { AlertsParamList } from './areas/alerts';
-import type { AnalyticsParamList } from './areas/analytics';
-import type { AuditParamList } from './areas/audit';
-import type { AuthParamList } from './areas/auth';
-import type { BillingParamList } from './areas/billing';
-import type { CashParamList } from './areas/cash';
-import type { DeliveriesParamList } from './areas/deliveries';
-import type { DeliveryFormParamList } from './areas/deliveryForm';
-import type { DevelopersParamList } from './areas/developers';
-import type { ImportsParamList } from './areas/imports';
-import type { LiveMapParamList } from './areas/liveMap';
-import type { LocationsParamList } from './areas/locations';
-import type { OnboardingParamList } from './areas/onboarding';
-import type { RidersParamList } from './areas/riders';
-import type { SettingsParamList } from './areas/settings';
+import type { CashDeliveryScope } from '../hooks/useCash';
+import type {
+  LocationCreate,
+  LocationResponse,
+  RiderResponse,
+  StoreConnectionResponse,
+  StorePlatform,
+} from '../services/api/generated/endpoints.schemas';
+
+export type AuthParamList = {
+  SignIn: undefined;
+  SignUp: undefined;
+  VerifyEmail: { email: string; signupId: string };
+  ForgotPassword: { email: string };
+  ResetPassword: { email: string };
+  AcceptInvitation: undefined;
+};
+
+export type OnboardingParamList = {
+  BusinessSetup: undefined;
+  DeliverySetup: { location: LocationCreate };
+};
 
 export type TabParamList = {
   Deliveries: undefined;
@@ -24,20 +31,42 @@ export type TabParamList = {
   More: undefined;
 };
 
-export type AppParamList = {
-  Tabs: NavigatorScreenParams<TabParamList> | undefined;
-} & AuthParamList &
+/** The screens that open above the tabs. */
+export type ConsoleParamList = {
+  DeliveryDetail: { deliveryId: string };
+  DeliveryForm: { deliveryId?: string; retryOfId?: string; orderImportId?: string } | undefined;
+  LiveMap: undefined;
+  Alerts: undefined;
+  ReviewQueue: undefined;
+  CsvImport: undefined;
+
+  RiderForm: { rider: RiderResponse } | undefined;
+  Cash: undefined;
+  CashDeliveries: CashDeliveryScope & { holderName: string };
+
+  WebhookDetail: { endpointId: string };
+  WebhookForm: { endpointId?: string } | undefined;
+  IntegrationGuide: { guideId: string };
+  RequestLog: undefined;
+  /** `secret` is set only straight after connecting, since the server shows it once. */
+  Store: { connectionId: string; secret?: string };
+  StoreForm: { platform: StorePlatform; connection?: StoreConnectionResponse };
+
+  Locations: undefined;
+  LocationForm: { location: LocationResponse } | undefined;
+  Billing: undefined;
+  Plans: undefined;
+  AuditLog: { targetId?: string } | undefined;
+  Team: undefined;
+  InviteMember: undefined;
+  Settings: undefined;
+  ProfileForm: undefined;
+  ChangePassword: undefined;
+  NotificationSettings: undefined;
+  BusinessForm: undefined;
+  DeleteBusiness: undefined;
+};
+
+export type AppParamList = AuthParamList &
   OnboardingParamList &
-  AlertsParamList &
-  AnalyticsParamList &
-  AuditParamList &
-  BillingParamList &
-  CashParamList &
-  DeliveriesParamList &
-  DeliveryFormParamList &
-  DevelopersParamList &
-  ImportsParamList &
-  LiveMapParamList &
-  LocationsParamList &
-  RidersParamList &
-  SettingsParamList;
+  ConsoleParamList & { Tabs: NavigatorScreenParams<TabParamList> | undefined };

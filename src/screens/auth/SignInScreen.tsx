@@ -20,7 +20,7 @@ import {
 } from '../../components/shared';
 import { AUTH_MESSAGES, useSignInMutation } from '../../hooks/useAuth';
 import { useSubmit } from '../../hooks/useSubmit';
-import type { AuthParamList } from '../../navigation/areas/auth';
+import type { AuthParamList } from '../../navigation/routes.types';
 import { useAppNavigation } from '../../navigation/hooks';
 import { hasErrorCode } from '../../services/api/apiError';
 import { colors, sizes, spacing } from '../../theme';
