@@ -1,5 +1,7 @@
 import { format, parseISO } from 'date-fns';
 
+import { resolveTimeZone } from './timeZones';
+
 /** An ISO 8601 timestamp, epoch milliseconds or a Date. */
 export type Instant = string | number | Date;
 
@@ -19,7 +21,7 @@ function getZoneFormatter(timeZone: string): Intl.DateTimeFormat {
   const formatter =
     zoneFormatters.get(timeZone) ??
     new Intl.DateTimeFormat('en-US', {
-      timeZone,
+      timeZone: resolveTimeZone(timeZone),
       hour12: false,
       year: 'numeric',
       month: '2-digit',
