@@ -49,6 +49,8 @@ export async function startSession(tokenStorage: TokenStorage, tokens: AuthToken
   try {
     const session = await getSession();
     await tokenStorage.saveTokens(tokens);
+    // A write that finished after the last sign-out can have cached the previous member's data.
+    closeOfflineCache();
     await openOfflineCache(session.member.id);
     await storeSession(session);
   } catch (error) {

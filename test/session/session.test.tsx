@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { signOut } from '../../src/services/session.service';
+import { queryClient } from '../../src/services/query/queryClient';
+import { signOut, startSession } from '../../src/services/session.service';
 import { OFFLINE_CACHE_KEY } from '../../src/services/storageKeys';
 import { INITIAL_TOKENS } from '../server/areas/session';
 import { renderApp } from '../support/renderApp';
@@ -39,6 +40,15 @@ test('signing out revokes the refresh token', async () => {
   expect(server.getRequests('POST /auth/logout')[0].body).toEqual({
     refreshToken: INITIAL_TOKENS.refreshToken,
   });
+});
+
+test('a response that was cached after sign-out is gone for the next member', async () => {
+  const { services } = await renderApp({ isSignedIn: false });
+  queryClient.setQueryData(['alertPreferences'], { items: [] });
+
+  await act(() => startSession(services.tokenStorage, INITIAL_TOKENS));
+
+  expect(queryClient.getQueryData(['alertPreferences'])).toBeUndefined();
 });
 
 test('a session that cannot be refreshed returns to sign-in', async () => {
