@@ -39,7 +39,7 @@ export function AlertsScreen() {
             <Button
               label="Alert settings"
               variant="text"
-              onPress={() => navigation.navigate('Settings')}
+              onPress={() => navigation.navigate('NotificationSettings')}
             />
           </EmptyState>
         }
