@@ -1,5 +1,5 @@
-import { notifyManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { timeoutManager } from '@tanstack/react-query';
+import { cleanup, configure } from '@testing-library/react-native/pure';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -26,14 +26,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 // Requests cross a real socket, which can take more than the default second on a busy machine.
 configure({ asyncUtilTimeout: 15_000 });
 
-// Responses and animations update the tree on their own schedule, which no `act` call can enclose.
-// Tests wait for the result with `findBy` and `waitFor`.
-beforeAll(() => {
-  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
-});
-
-// Renders a query's result in the task that delivers it.
-notifyManager.setNotifyFunction(notify => void act(notify));
+// The library's own cleanup first yields to the event loop, where a late response would update
+// the tree outside `act`. This hook is registered before it.
+afterEach(cleanup);
 
 // The garbage-collection timer of a cached query would keep the Jest worker alive for a day.
 timeoutManager.setTimeoutProvider({

@@ -52,8 +52,3 @@ export function goOffline(): void {
   server.isUnreachable = true;
   act(() => onlineManager.setOnline(false));
 }
-
-export function goOnline(): void {
-  server.isUnreachable = false;
-  act(reportServerReachable);
-}
