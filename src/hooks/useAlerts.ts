@@ -5,6 +5,7 @@ import {
   markAllNotificationsRead,
   markNotificationRead,
 } from '../services/api/generated/endpoints';
+import { CURSOR_PAGINATION, flattenPages } from '../services/api/pagination';
 import { useHasPermission } from './useSession';
 
 export const alertKeys = {
@@ -25,9 +26,8 @@ export function useAlertsQuery() {
   return useInfiniteQuery({
     queryKey: alertKeys.list(),
     queryFn: ({ pageParam }) => listNotifications({ cursor: pageParam }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.nextCursor,
-    select: data => data.pages.flatMap(page => page.items),
+    ...CURSOR_PAGINATION,
+    select: flattenPages,
   });
 }
 

@@ -7,11 +7,12 @@ import {
   revokeApiKey,
 } from '../services/api/generated/endpoints';
 import type { ApiKeyCreate } from '../services/api/generated/endpoints.schemas';
+import { CURSOR_PAGINATION, flattenPages } from '../services/api/pagination';
 import { billingKeys } from './useBilling';
 
 const REQUEST_LOG_POLL_INTERVAL_MS = 5000;
 
-export const apiKeyKeys = {
+const apiKeyKeys = {
   list: ['apiKeys', 'list'] as const,
   requests: ['apiKeys', 'requests'] as const,
 };
@@ -20,9 +21,8 @@ export function useApiKeysQuery() {
   return useInfiniteQuery({
     queryKey: apiKeyKeys.list,
     queryFn: ({ pageParam }) => listApiKeys({ cursor: pageParam }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.nextCursor,
-    select: ({ pages }) => ({ ...pages[0], items: pages.flatMap(page => page.items) }),
+    ...CURSOR_PAGINATION,
+    select: data => ({ ...data.pages[0], items: flattenPages(data) }),
   });
 }
 

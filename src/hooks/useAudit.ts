@@ -2,6 +2,7 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { listAuditActors, listAuditEntries } from '../services/api/generated/endpoints';
 import type { ListAuditEntriesParams } from '../services/api/generated/endpoints.schemas';
+import { CURSOR_PAGINATION, flattenPages } from '../services/api/pagination';
 
 const auditKeys = {
   entries: (filters: ListAuditEntriesParams) => ['audit', 'entries', filters] as const,
@@ -12,9 +13,8 @@ export function useAuditEntriesQuery(filters: ListAuditEntriesParams) {
   return useInfiniteQuery({
     queryKey: auditKeys.entries(filters),
     queryFn: ({ pageParam }) => listAuditEntries({ ...filters, cursor: pageParam }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.nextCursor,
-    select: data => data.pages.flatMap(page => page.items),
+    ...CURSOR_PAGINATION,
+    select: flattenPages,
     // Every write adds an entry, and none of them invalidates this query.
     staleTime: 0,
   });

@@ -2,6 +2,7 @@ import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tansta
 
 import { createFeeInvoice, getInvoice, listInvoices } from '../services/api/generated/endpoints';
 import type { PlanId } from '../services/api/generated/endpoints.schemas';
+import { CURSOR_PAGINATION, flattenPages } from '../services/api/pagination';
 import { useServices } from '../services/ServicesProvider';
 import type { ErrorMessages } from '../utils/errorMessages';
 import { openLink } from '../utils/links';
@@ -38,9 +39,8 @@ export function useInvoicesQuery() {
       // A link opens without sign-in and soon expires, so it stays out of the offline cache.
       return { ...page, items: page.items.map(({ hostedUrl: _hostedUrl, ...invoice }) => invoice) };
     },
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.nextCursor,
-    select: data => data.pages.flatMap(page => page.items),
+    ...CURSOR_PAGINATION,
+    select: flattenPages,
   });
 }
 

@@ -9,6 +9,8 @@ import {
   listUnsettledDeliveries,
 } from '../services/api/generated/endpoints';
 import type { CashSettlementCreate } from '../services/api/generated/endpoints.schemas';
+import { CURSOR_PAGINATION, flattenPages } from '../services/api/pagination';
+import { POLL_INTERVAL_MS } from '../services/query/queryClient';
 import { useServices } from '../services/ServicesProvider';
 import { getLocalDate } from '../utils/time';
 import { useTimeZone } from './useSession';
@@ -16,21 +18,19 @@ import { useTimeZone } from './useSession';
 /** The deliveries of one settlement, or the unsettled ones of a rider (null: platform couriers). */
 export type CashDeliveryScope = { settlementId: string } | { riderId: string | null };
 
-export const cashKeys = {
+const cashKeys = {
   all: ['cash'] as const,
   balances: () => [...cashKeys.all, 'balances'] as const,
   settlements: () => [...cashKeys.all, 'settlements'] as const,
   deliveries: (scope: CashDeliveryScope) => [...cashKeys.all, 'deliveries', scope] as const,
 };
 
-const BALANCE_INTERVAL_MS = 10_000;
-
 export function useCashBalancesQuery() {
   return useQuery({
     queryKey: cashKeys.balances(),
     queryFn: () => getCashBalances(),
     staleTime: 0,
-    refetchInterval: BALANCE_INTERVAL_MS,
+    refetchInterval: POLL_INTERVAL_MS,
   });
 }
 
@@ -38,9 +38,8 @@ export function useCashSettlementsQuery() {
   return useInfiniteQuery({
     queryKey: cashKeys.settlements(),
     queryFn: ({ pageParam }) => listCashSettlements({ cursor: pageParam }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.nextCursor,
-    select: data => data.pages.flatMap(page => page.items),
+    ...CURSOR_PAGINATION,
+    select: flattenPages,
   });
 }
 
@@ -51,9 +50,8 @@ export function useCashDeliveriesQuery(scope: CashDeliveryScope) {
       'settlementId' in scope
         ? listSettledDeliveries(scope.settlementId, { cursor })
         : listUnsettledDeliveries({ riderId: scope.riderId ?? undefined, cursor }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.nextCursor,
-    select: data => data.pages.flatMap(page => page.items),
+    ...CURSOR_PAGINATION,
+    select: flattenPages,
   });
 }
 

@@ -4,7 +4,6 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
-  type InfiniteData,
   type QueryClient,
 } from '@tanstack/react-query';
 
@@ -20,16 +19,15 @@ import {
 } from '../services/api/generated/endpoints';
 import type {
   BulkAction,
-  DeliveryPage,
   DeliveryResponse,
   ListDeliveriesParams,
   StatusChange,
 } from '../services/api/generated/endpoints.schemas';
+import { CURSOR_PAGINATION, flattenPages } from '../services/api/pagination';
 import type { PickedFile } from '../services/device.types';
 import { deliveryKeys, storeDeliveries, syncFeed } from '../services/query/deliveryCache';
+import { POLL_INTERVAL_MS } from '../services/query/queryClient';
 import type { ErrorMessages } from '../utils/errorMessages';
-
-export const POLL_INTERVAL_MS = 10_000;
 
 export const DELIVERY_ERROR_MESSAGES: ErrorMessages = {
   invalid_transition: 'Its status has changed, so this is no longer possible.',
@@ -54,16 +52,11 @@ export function useDeliveryFeedQuery(isTest = false) {
   });
 }
 
-function flattenPages({ pages }: InfiniteData<DeliveryPage>): DeliveryResponse[] {
-  return pages.flatMap(page => page.items);
-}
-
 export function useDeliveryListQuery(params: ListDeliveriesParams, isEnabled: boolean) {
   return useInfiniteQuery({
     queryKey: deliveryKeys.list(params),
     queryFn: ({ pageParam }) => listDeliveries({ ...params, cursor: pageParam }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.nextCursor,
+    ...CURSOR_PAGINATION,
     select: flattenPages,
     enabled: isEnabled,
     meta: { isMemoryOnly: !!params.q },

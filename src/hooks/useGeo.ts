@@ -6,8 +6,7 @@ import {
   searchAddresses,
 } from '../services/api/generated/endpoints';
 import type { Coordinates } from '../services/map.types';
-
-const MAP_CONFIG_STALE_TIME_MS = 60 * 60 * 1000;
+import { HOUR_MS } from '../utils/time';
 
 const geoKeys = {
   map: ['geo', 'map'] as const,
@@ -19,7 +18,7 @@ export function useMapConfigQuery() {
   return useQuery({
     queryKey: geoKeys.map,
     queryFn: () => getMapConfig(),
-    staleTime: MAP_CONFIG_STALE_TIME_MS,
+    staleTime: HOUR_MS,
   });
 }
 

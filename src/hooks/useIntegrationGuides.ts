@@ -2,6 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 
 import { listIntegrationGuides } from '../services/api/generated/endpoints';
 
+export const INTEGRATION_GUIDES_KEY = ['integrationGuides'] as const;
+
 export function useIntegrationGuidesQuery() {
-  return useQuery({ queryKey: ['integrationGuides'], queryFn: () => listIntegrationGuides() });
+  return useQuery({ queryKey: INTEGRATION_GUIDES_KEY, queryFn: () => listIntegrationGuides() });
 }

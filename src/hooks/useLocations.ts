@@ -1,6 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { fetchAllPages } from '../services/api/fetchAllPages';
 import {
   createLocation,
   deleteLocation,
@@ -8,29 +7,33 @@ import {
   updateLocation,
 } from '../services/api/generated/endpoints';
 import type { LocationCreate } from '../services/api/generated/endpoints.schemas';
+import { fetchAllPages } from '../services/api/pagination';
+import { INTEGRATION_GUIDES_KEY } from './useIntegrationGuides';
 
-export const locationKeys = { all: ['locations'] as const };
+const locationKeys = { all: ['locations'] as const };
 
 export function useLocationsQuery() {
   return useQuery({ queryKey: locationKeys.all, queryFn: () => fetchAllPages(listLocations) });
 }
 
-/** Updates `locationId`, or creates a location without it. */
-export function useSaveLocationMutation(locationId?: string) {
+function useLocationMutation<Variables, Result>(send: (variables: Variables) => Promise<Result>) {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (location: LocationCreate) =>
-      locationId ? updateLocation(locationId, location) : createLocation(location),
+    mutationFn: (variables: Variables) => send(variables),
     meta: { hasInlineError: true },
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: locationKeys.all }),
+    onSuccess: () => {
+      // The sample requests of the guides hold a location's id.
+      void queryClient.invalidateQueries({ queryKey: INTEGRATION_GUIDES_KEY });
+      return queryClient.invalidateQueries({ queryKey: locationKeys.all });
+    },
   });
 }
 
-export function useDeleteLocationMutation() {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (locationId: string) => deleteLocation(locationId),
-    meta: { hasInlineError: true },
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: locationKeys.all }),
-  });
+/** Updates `locationId`, or creates a location without it. */
+export function useSaveLocationMutation(locationId?: string) {
+  return useLocationMutation((location: LocationCreate) =>
+    locationId ? updateLocation(locationId, location) : createLocation(location),
+  );
 }
+
+export const useDeleteLocationMutation = () => useLocationMutation(deleteLocation);

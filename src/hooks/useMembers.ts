@@ -1,6 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { fetchAllPages } from '../services/api/fetchAllPages';
 import {
   inviteMember,
   listMembers,
@@ -15,6 +14,7 @@ import type {
   ProfileUpdate,
   Role,
 } from '../services/api/generated/endpoints.schemas';
+import { fetchAllPages } from '../services/api/pagination';
 import type { ErrorMessages } from '../utils/errorMessages';
 import { showToast } from '../utils/toast';
 import { useSession, useSessionActions } from './useSession';

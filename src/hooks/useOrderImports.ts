@@ -20,17 +20,18 @@ import type {
   DeliveryCreate,
   ListOrderImportsParams,
 } from '../services/api/generated/endpoints.schemas';
+import { CURSOR_PAGINATION, flattenPages } from '../services/api/pagination';
 import { storeDeliveries } from '../services/query/deliveryCache';
+import { POLL_INTERVAL_MS } from '../services/query/queryClient';
 import type { ErrorMessages } from '../utils/errorMessages';
 import { showToast } from '../utils/toast';
-import { POLL_INTERVAL_MS } from './useDeliveries';
 import { useHasPermission } from './useSession';
 
 export const ORDER_ERROR_MESSAGES: ErrorMessages = {
   order_not_waiting: 'This order was cancelled or handled by someone else in the meantime.',
 };
 
-export const orderImportKeys = {
+const orderImportKeys = {
   all: ['orderImports'] as const,
   summary: () => [...orderImportKeys.all, 'summary'] as const,
   list: (params: ListOrderImportsParams) => [...orderImportKeys.all, 'list', params] as const,
@@ -57,9 +58,8 @@ export function useOrderImportsQuery(params: ListOrderImportsParams) {
   return useInfiniteQuery({
     queryKey: orderImportKeys.list(params),
     queryFn: ({ pageParam }) => listOrderImports({ ...params, cursor: pageParam }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.nextCursor,
-    select: data => data.pages.flatMap(page => page.items),
+    ...CURSOR_PAGINATION,
+    select: flattenPages,
     refetchInterval: isFocused && POLL_INTERVAL_MS,
   });
 }

@@ -1,6 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { fetchAllPages } from '../services/api/fetchAllPages';
 import {
   createPortalLink,
   createRider,
@@ -10,13 +9,14 @@ import {
   updateRider,
 } from '../services/api/generated/endpoints';
 import type { RiderCreate } from '../services/api/generated/endpoints.schemas';
+import { fetchAllPages } from '../services/api/pagination';
+import { deliveryKeys } from '../services/query/deliveryCache';
+import { POLL_INTERVAL_MS } from '../services/query/queryClient';
 
-export const riderKeys = {
+const riderKeys = {
   all: ['riders'] as const,
   list: () => [...riderKeys.all, 'list'] as const,
 };
-
-const POLL_INTERVAL_MS = 10_000;
 
 /** Every rider of the partner, inactive ones included. */
 export function useRidersQuery({ isPolling = false } = {}) {
@@ -38,9 +38,16 @@ function useRiderMutation<Variables, Result>(send: (variables: Variables) => Pro
 
 /** Updates `riderId`, or creates a rider without it. */
 export function useSaveRiderMutation(riderId?: string) {
-  return useRiderMutation((rider: RiderCreate) =>
-    riderId ? updateRider(riderId, rider) : createRider(rider),
-  );
+  const queryClient = useQueryClient();
+  return useRiderMutation(async (rider: RiderCreate) => {
+    if (!riderId) {
+      return createRider(rider);
+    }
+    const updatedRider = await updateRider(riderId, rider);
+    // Deliveries show the rider's name, and a rename is not a change that their poll reports.
+    void queryClient.invalidateQueries({ queryKey: deliveryKeys.all });
+    return updatedRider;
+  });
 }
 
 export const useDeleteRiderMutation = () => useRiderMutation(deleteRider);

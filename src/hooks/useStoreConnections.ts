@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { fetchAllPages } from '../services/api/fetchAllPages';
 import {
   createStoreConnection,
   deleteStoreConnection,
@@ -14,9 +13,10 @@ import type {
   StoreConnectionCreate,
   StoreConnectionUpdate,
 } from '../services/api/generated/endpoints.schemas';
-import { POLL_INTERVAL_MS } from './useDeliveries';
+import { fetchAllPages } from '../services/api/pagination';
+import { POLL_INTERVAL_MS } from '../services/query/queryClient';
 
-export const storeKeys = {
+const storeKeys = {
   all: ['storeConnections'] as const,
   list: () => [...storeKeys.all, 'list'] as const,
   detail: (connectionId: string) => [...storeKeys.all, 'detail', connectionId] as const,

@@ -23,13 +23,14 @@ import type {
   WebhookCreate,
   WebhookUpdate,
 } from '../services/api/generated/endpoints.schemas';
+import { CURSOR_PAGINATION, flattenPages } from '../services/api/pagination';
 import type { ErrorMessages } from '../utils/errorMessages';
 import { billingKeys } from './useBilling';
 
 // No plan allows more endpoints than one page holds.
 const ENDPOINT_PAGE_SIZE = 200;
 const ATTEMPT_PAGE_SIZE = 20;
-const POLL_INTERVAL_MS = 2500;
+const ATTEMPT_POLL_INTERVAL_MS = 2500;
 
 export const WEBHOOK_ERROR_MESSAGES: ErrorMessages = {
   webhook_url_not_allowed:
@@ -37,7 +38,7 @@ export const WEBHOOK_ERROR_MESSAGES: ErrorMessages = {
   webhook_inactive: 'Turn this endpoint on first.',
 };
 
-export const webhookKeys = {
+const webhookKeys = {
   all: ['webhooks'] as const,
   list: () => [...webhookKeys.all, 'list'] as const,
   detail: (endpointId: string) => [...webhookKeys.all, 'detail', endpointId] as const,
@@ -56,7 +57,7 @@ export function useWebhookQuery(endpointId: string) {
   return useQuery({
     queryKey: webhookKeys.detail(endpointId),
     queryFn: () => getWebhook(endpointId),
-    refetchInterval: query => (query.state.data ? POLL_INTERVAL_MS : false),
+    refetchInterval: query => (query.state.data ? ATTEMPT_POLL_INTERVAL_MS : false),
   });
 }
 
@@ -65,11 +66,10 @@ export function useWebhookAttemptsQuery(endpointId: string, state?: WebhookAttem
     queryKey: webhookKeys.attempts(endpointId, state),
     queryFn: ({ pageParam }) =>
       listWebhookAttempts(endpointId, { state, cursor: pageParam, limit: ATTEMPT_PAGE_SIZE }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.nextCursor,
-    select: ({ pages }) => pages.flatMap(page => page.items),
+    ...CURSOR_PAGINATION,
+    select: flattenPages,
     // A poll reloads every loaded page, so it slows down as the list grows.
-    refetchInterval: query => POLL_INTERVAL_MS * (query.state.data?.pages.length ?? 1),
+    refetchInterval: query => ATTEMPT_POLL_INTERVAL_MS * (query.state.data?.pages.length ?? 1),
     // Each attempt holds a whole delivery, which would crowd the offline cache.
     meta: { isMemoryOnly: true },
   });

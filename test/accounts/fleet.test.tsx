@@ -37,6 +37,29 @@ test('a saved rider appears in the list', async () => {
   expect(await screen.findByText('Camila Ríos')).toBeVisible();
 });
 
+test('a renamed rider’s deliveries show the new name', async () => {
+  const rider = buildRider();
+  server.areas.riders.items = [rider];
+  const delivery = server.areas.deliveries.addDelivery({
+    riderId: rider.id,
+    riderName: rider.name,
+  });
+  await renderApp();
+  await screen.findByText('Self · Mateo');
+  await pressText('Riders');
+  await pressText(rider.name);
+  await pressText('Edit rider');
+  // The server joins the name, so the delivery's version and change time stay the same.
+  delivery.riderName = 'Matías Silva';
+
+  await fillFields({ Name: 'Matías Silva' });
+  await pressText('Save rider');
+  await screen.findByText('Rider saved');
+  await pressText('Deliveries');
+
+  expect(await screen.findByText('Self · Matías')).toBeVisible();
+});
+
 test('an invalid phone is named and nothing is sent', async () => {
   await renderApp({ route: { name: 'RiderForm' } });
 

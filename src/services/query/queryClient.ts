@@ -22,6 +22,8 @@ declare module '@tanstack/react-query' {
 }
 
 export const SESSION_QUERY_KEY = ['session'] as const;
+/** For a screen that shows what others can change at any moment. */
+export const POLL_INTERVAL_MS = 10_000;
 export const CACHE_MAX_AGE_MS = 7 * DAY_MS;
 
 /** A 403 means that the role has changed. The new permissions hide the refused action. */
