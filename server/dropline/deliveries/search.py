@@ -1,6 +1,6 @@
 """Search by reference or customer phone, and the repeat customers that a phone finds."""
 
-from sqlalchemy import ColumnElement, or_, select
+from sqlalchemy import ColumnElement, and_, func, or_, select
 
 from dropline.auth.caller import Caller
 from dropline.core.phones import get_phone_digit_forms, normalize_phone
@@ -10,6 +10,7 @@ from dropline.deliveries.schemas import CustomerResponse
 
 # A trigram index cannot serve a shorter text.
 MIN_SEARCH_LENGTH = 3
+INDEXED_SUFFIX_LENGTH = 7
 MIN_CUSTOMER_DIGIT_COUNT = 6
 MAX_CUSTOMER_COUNT = 3
 CUSTOMER_SCAN_SIZE = 30
@@ -27,7 +28,7 @@ def match_search(text: str) -> ColumnElement[bool]:
     terms = {reference.lower()}
     if len(digits := _extract_phone_digits(text)) >= MIN_SEARCH_LENGTH:
         terms.add(digits)
-    return or_(*(Delivery.search_text.contains(term, autoescape=True) for term in sorted(terms)))
+    return or_(*map(_match_term, sorted(terms)))
 
 
 async def find_customers(uow: UnitOfWork, caller: Caller, phone: str) -> list[CustomerResponse]:
@@ -40,7 +41,7 @@ async def find_customers(uow: UnitOfWork, caller: Caller, phone: str) -> list[Cu
         .where(
             Delivery.partner_id == caller.partner.id,
             ~Delivery.is_test,
-            Delivery.search_text.contains(digits),
+            _match_term(digits),
         )
         .order_by(Delivery.created_at.desc(), Delivery.id.desc())
         .limit(CUSTOMER_SCAN_SIZE)
@@ -52,6 +53,16 @@ async def find_customers(uow: UnitOfWork, caller: Caller, phone: str) -> list[Cu
             key = (digit_forms[0], delivery.drop_address.casefold())
             customers.setdefault(key, CustomerResponse.model_validate(delivery))
     return list(customers.values())[:MAX_CUSTOMER_COUNT]
+
+
+def _match_term(term: str) -> ColumnElement[bool]:
+    """Give the index only the end of `term`, since its start, a country code or the prefix of a
+    reference, occurs in nearly every row.
+    """
+    return and_(
+        Delivery.search_text.contains(term[-INDEXED_SUFFIX_LENGTH:], autoescape=True),
+        func.strpos(Delivery.search_text, term) > 0,
+    )
 
 
 def _extract_phone_digits(text: str) -> str:

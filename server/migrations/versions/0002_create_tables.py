@@ -796,12 +796,24 @@ def upgrade() -> None:
         postgresql_where=sa.text("invoice_id IS NOT NULL"),
     )
     op.create_index(
+        "ix_deliveries_mode",
+        "deliveries",
+        ["partner_id", "is_test", "mode", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
         "ix_deliveries_search",
         "deliveries",
         ["search_text"],
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index(
+        "ix_deliveries_source",
+        "deliveries",
+        ["partner_id", "is_test", "source", "created_at", "id"],
+        unique=False,
     )
     op.create_index(
         "ix_deliveries_unassigned",
