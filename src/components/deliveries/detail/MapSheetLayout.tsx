@@ -38,6 +38,8 @@ export function MapSheetLayout({
       </View>
       <ScrollView
         bounces={false}
+        // A sheet among the children inherits this. Without it, its first tap only hides the keyboard.
+        keyboardShouldPersistTaps="handled"
         scrollEventThrottle={32}
         onScroll={event => setIsMapCovered(event.nativeEvent.contentOffset.y > coveringOffset)}
         contentContainerStyle={styles.content}
