@@ -27,5 +27,3 @@ export function createFakeServices(apiBaseUrl: string) {
     DateTimePicker: FakeDateTimePicker,
   } satisfies Services;
 }
-
-export type FakeServices = ReturnType<typeof createFakeServices>;

@@ -3,7 +3,6 @@ import type {
   ClipboardService,
   CsvFile,
   DocumentPicker,
-  HapticFeedback,
   HapticsService,
   ImagePicker,
   ImagePickResult,
@@ -71,9 +70,5 @@ export class FakeClipboardService implements ClipboardService {
 }
 
 export class FakeHapticsService implements HapticsService {
-  readonly triggeredFeedback: HapticFeedback[] = [];
-
-  triggerFeedback(feedback: HapticFeedback): void {
-    this.triggeredFeedback.push(feedback);
-  }
+  triggerLightImpact(): void {}
 }

@@ -52,8 +52,6 @@ export interface ClipboardService {
   copyText(text: string): void;
 }
 
-export type HapticFeedback = 'light' | 'selection' | 'success' | 'warning' | 'error';
-
 export interface HapticsService {
-  triggerFeedback(feedback: HapticFeedback): void;
+  triggerLightImpact(): void;
 }

@@ -13,8 +13,8 @@ test('copies text to the system clipboard', () => {
   expect(Clipboard.setString).toHaveBeenCalledWith('dl_test_key');
 });
 
-test('plays light feedback as a light impact', () => {
-  nativeHaptics.triggerFeedback('light');
+test('plays a light impact', () => {
+  nativeHaptics.triggerLightImpact();
 
   expect(trigger).toHaveBeenCalledWith('impactLight');
 });

@@ -1,17 +1,14 @@
 import User from 'lucide-react-native/icons/user';
 import { useForm, useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
 import { useAuditActorsQuery } from '../../hooks/useAudit';
 import { radii, sizes } from '../../theme';
 import {
-  Button,
   DateRangeInput,
+  FilterSheet,
   isRangeReversed,
   QueryView,
-  Row,
   SelectField,
-  Sheet,
   Skeleton,
   type DateRange,
 } from '../shared';
@@ -36,25 +33,13 @@ export function AuditFilterSheet({ filters, onApply, onClose }: AuditFilterSheet
   const range = useWatch({ control: form.control, name: 'range' });
 
   return (
-    <Sheet
+    <FilterSheet
       title="Filter audit log"
       onClose={onClose}
-      footer={
-        <Row>
-          <Button
-            label="Reset"
-            variant="neutral"
-            onPress={() => onApply(EMPTY_AUDIT_FILTERS)}
-            style={styles.reset}
-          />
-          <Button
-            label="Show entries"
-            isDisabled={isRangeReversed(range)}
-            onPress={() => onApply(form.getValues())}
-            style={styles.apply}
-          />
-        </Row>
-      }
+      applyLabel="Show entries"
+      isApplyDisabled={isRangeReversed(range)}
+      onApply={() => onApply(form.getValues())}
+      onReset={() => onApply(EMPTY_AUDIT_FILTERS)}
     >
       <QueryView
         query={actorsQuery}
@@ -78,11 +63,6 @@ export function AuditFilterSheet({ filters, onApply, onClose }: AuditFilterSheet
         value={range}
         onChange={value => form.setValue('range', value)}
       />
-    </Sheet>
+    </FilterSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  reset: { flex: 1 },
-  apply: { flex: 2 },
-});

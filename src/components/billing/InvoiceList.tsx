@@ -8,12 +8,21 @@ import type {
   InvoiceResponse,
   InvoiceStatus,
 } from '../../services/api/generated/endpoints.schemas';
-import { colors, radii, spacing, type Tone } from '../../theme';
+import { colors, radii, spacing } from '../../theme';
 import { formatMoney } from '../../utils/money';
 import { formatDate } from '../../utils/time';
-import { AppText, Button, Chip, ListRow, QueryView, RowGroup, Skeleton } from '../shared';
+import {
+  AppText,
+  Button,
+  Chip,
+  ListRow,
+  QueryView,
+  RowGroup,
+  Skeleton,
+  type ChipAppearance,
+} from '../shared';
 
-const STATUS_CHIPS: Record<InvoiceStatus | 'overdue', { label: string; tone: Tone }> = {
+const STATUS_CHIPS: Record<InvoiceStatus | 'overdue', ChipAppearance> = {
   open: { label: 'Open', tone: 'warning' },
   overdue: { label: 'Overdue', tone: 'danger' },
   paid: { label: 'Paid', tone: 'success' },

@@ -5,14 +5,14 @@ import type {
   SubscriptionResponse,
   SubscriptionStatus,
 } from '../../services/api/generated/endpoints.schemas';
-import { colors, spacing, tones, type Tone } from '../../theme';
+import { colors, spacing, tones } from '../../theme';
 import { formatMoney, isPositiveAmount } from '../../utils/money';
 import { joinParts } from '../../utils/text';
 import { formatDate } from '../../utils/time';
-import { AppText, Button, Card, Chip, Row } from '../shared';
+import { AppText, Button, Card, Chip, Row, type ChipAppearance } from '../shared';
 import { UsageBar } from './UsageBar';
 
-const STATUS_CHIPS: Record<SubscriptionStatus, { label: string; tone: Tone }> = {
+const STATUS_CHIPS: Record<SubscriptionStatus, ChipAppearance> = {
   trialing: { label: 'Trial', tone: 'info' },
   active: { label: 'Active', tone: 'success' },
   past_due: { label: 'Past due', tone: 'danger' },

@@ -1,6 +1,5 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import {
   EMPTY_FILTERS,
@@ -9,13 +8,11 @@ import {
 } from '../../store/deliveryFilters.store';
 import { createOptions, MODE_LABELS, SOURCE_LABELS } from '../../utils/deliveryLabels';
 import {
-  Button,
   DateRangeInput,
   FieldFrame,
+  FilterSheet,
   isRangeReversed,
-  Row,
   SegmentedControl,
-  Sheet,
   SwitchRow,
 } from '../shared';
 
@@ -32,25 +29,13 @@ export function DeliveryFilterSheet({ onClose }: { onClose: () => void }) {
   };
 
   return (
-    <Sheet
+    <FilterSheet
       title="Filter deliveries"
       onClose={onClose}
-      footer={
-        <Row>
-          <Button
-            label="Reset"
-            variant="neutral"
-            onPress={() => applyFilters(EMPTY_FILTERS)}
-            style={styles.column}
-          />
-          <Button
-            label="Show deliveries"
-            isDisabled={isRangeReversed(draft)}
-            onPress={() => applyFilters(draft)}
-            style={styles.wideColumn}
-          />
-        </Row>
-      }
+      applyLabel="Show deliveries"
+      isApplyDisabled={isRangeReversed(draft)}
+      onApply={() => applyFilters(draft)}
+      onReset={() => applyFilters(EMPTY_FILTERS)}
     >
       <FieldFrame label="Mode">
         <SegmentedControl
@@ -77,11 +62,6 @@ export function DeliveryFilterSheet({ onClose }: { onClose: () => void }) {
         value={draft.isTest}
         onChange={isTest => updateDraft({ isTest })}
       />
-    </Sheet>
+    </FilterSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  column: { flex: 1 },
-  wideColumn: { flex: 2 },
-});

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, tones } from '../../theme';
-import { AppText, Card, Chip, Row } from '../shared';
-import type { ChipAppearance } from './developerLabels';
+import { AppText, Card, Chip, Row, type ChipAppearance } from '../shared';
 
 interface LogEntryCardProps {
   title: string;

@@ -7,16 +7,10 @@ import type {
   WebhookFailure,
   WebhookResponse,
 } from '../../services/api/generated/endpoints.schemas';
-import type { Tone } from '../../theme';
 import { formatReference } from '../../utils/deliveryLabels';
 import { formatQuantity } from '../../utils/text';
 import { formatRelativeTime, getEpochMs } from '../../utils/time';
-import type { Option } from '../shared';
-
-export interface ChipAppearance {
-  label: string;
-  tone: Tone;
-}
+import type { ChipAppearance, Option } from '../shared';
 
 export type OutcomeFilter = 'all' | 'success' | 'failed';
 

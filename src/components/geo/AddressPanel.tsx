@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
-import { colors, MAX_FONT_SCALE, radii, shadows, sizes, spacing, typography } from '../../theme';
+import { colors, MAX_FONT_SCALE, radii, shadows, spacing } from '../../theme';
 import { Button, FieldFrame, Notice } from '../shared';
 import { inputBoxStyles } from '../shared/fields/FieldFrame';
 import type { AddressPin } from './useAddressPin';
@@ -66,7 +66,7 @@ export function AddressPanel({ pin, confirmLabel, onConfirm, onLayout }: Address
             returnKeyType="done"
             maxLength={MAX_ADDRESS_LENGTH}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
-            style={styles.input}
+            style={inputBoxStyles.input}
           />
         </View>
       </FieldFrame>
@@ -89,15 +89,5 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
-  },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: sizes.control - 2,
-    padding: 0,
-    fontSize: typography.bodyLarge.fontSize,
-    color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
 });

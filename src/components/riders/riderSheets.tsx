@@ -5,7 +5,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import Unlink from 'lucide-react-native/icons/unlink';
 
 import { useDeleteRiderMutation, useRevokePortalLinkMutation } from '../../hooks/useRiders';
-import { useHasPermission } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { RiderResponse } from '../../services/api/generated/endpoints.schemas';
 import { callPhone } from '../../utils/links';
@@ -26,43 +25,38 @@ interface RiderMenuSheetProps extends RiderSheetProps {
 
 export function RiderMenuSheet({ rider, onOpenSheet, onClose }: RiderMenuSheetProps) {
   const navigation = useAppNavigation();
-  const canWrite = useHasPermission('fleet:write');
   const items: MenuItem[] = [
     { title: 'Call', subtitle: rider.phone, icon: Phone, onPress: () => callPhone(rider.phone) },
+    {
+      title: rider.hasPortalLink ? 'Share a new rider link' : 'Share rider link',
+      subtitle: 'For shifts, status updates and live position',
+      icon: Link,
+      requiresNetwork: true,
+      onPress: () => onOpenSheet('portalLink'),
+    },
+    {
+      title: 'Edit rider',
+      icon: Pencil,
+      requiresNetwork: true,
+      onPress: () => navigation.navigate('RiderForm', { rider }),
+    },
   ];
-  if (canWrite) {
-    items.push(
-      {
-        title: rider.hasPortalLink ? 'Share a new rider link' : 'Share rider link',
-        subtitle: 'For shifts, status updates and live position',
-        icon: Link,
-        requiresNetwork: true,
-        onPress: () => onOpenSheet('portalLink'),
-      },
-      {
-        title: 'Edit rider',
-        icon: Pencil,
-        requiresNetwork: true,
-        onPress: () => navigation.navigate('RiderForm', { rider }),
-      },
-    );
-    if (rider.hasPortalLink) {
-      items.push({
-        title: 'Revoke rider link',
-        icon: Unlink,
-        tone: 'danger',
-        requiresNetwork: true,
-        onPress: () => onOpenSheet('revokeLink'),
-      });
-    }
+  if (rider.hasPortalLink) {
     items.push({
-      title: 'Delete rider',
-      icon: Trash,
+      title: 'Revoke rider link',
+      icon: Unlink,
       tone: 'danger',
       requiresNetwork: true,
-      onPress: () => onOpenSheet('delete'),
+      onPress: () => onOpenSheet('revokeLink'),
     });
   }
+  items.push({
+    title: 'Delete rider',
+    icon: Trash,
+    tone: 'danger',
+    requiresNetwork: true,
+    onPress: () => onOpenSheet('delete'),
+  });
   return <MenuSheet title={rider.name} items={items} onClose={onClose} />;
 }
 

@@ -4,6 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { radii, spacing, tones, type Tone } from '../../theme';
 import { AppText } from './AppText';
 
+export interface ChipAppearance {
+  label: string;
+  tone: Tone;
+}
+
 interface ChipProps {
   label: string;
   tone?: Tone;

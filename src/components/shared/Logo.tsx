@@ -4,15 +4,10 @@ import { colors } from '../../theme';
 import { AppText } from './AppText';
 import { Row } from './Row';
 
-interface LogoProps {
-  size?: number;
-  hasName?: boolean;
-}
-
-export function Logo({ size = 44, hasName = true }: LogoProps) {
+export function Logo() {
   return (
     <Row gap="md">
-      <Svg width={size} height={size} viewBox="0 0 44 44">
+      <Svg width={44} height={44} viewBox="0 0 44 44">
         <Rect width={44} height={44} rx={12} fill={colors.brand} />
         <Path
           d="M26.5 27.5c-4.4-3.9-6.7-7.3-6.7-10.6a6.7 6.7 0 0 1 13.4 0c0 3.3-2.3 6.7-6.7 10.6ZM12 32.5h15"
@@ -25,7 +20,7 @@ export function Logo({ size = 44, hasName = true }: LogoProps) {
         <Circle cx={26.5} cy={17} r={2.2} fill={colors.textInverse} />
         <Circle cx={12} cy={32.5} r={2.8} fill={colors.textInverse} />
       </Svg>
-      {hasName && <AppText variant="title">Dropline</AppText>}
+      <AppText variant="title">Dropline</AppText>
     </Row>
   );
 }

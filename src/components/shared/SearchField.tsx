@@ -66,7 +66,5 @@ const styles = StyleSheet.create({
     padding: 0,
     fontSize: typography.body.fontSize,
     color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
 });

@@ -39,7 +39,7 @@ export function Touchable({
       onPressIn={() => pressProgress.set(withSpring(1, springConfig))}
       onPressOut={() => pressProgress.set(withSpring(0, springConfig))}
       onPress={() => {
-        haptics.triggerFeedback('light');
+        haptics.triggerLightImpact();
         onPress();
       }}
     />

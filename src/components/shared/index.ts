@@ -20,6 +20,7 @@ export * from './fields/PickerBox';
 export * from './fields/RadioListField';
 export * from './fields/TextField';
 export * from './fields/typedFields';
+export * from './FilterSheet';
 export * from './FormFallback';
 export * from './FormScreen';
 export * from './IconButton';

@@ -6,14 +6,21 @@ import type {
   OrderImportResponse,
   OrderState,
 } from '../../services/api/generated/endpoints.schemas';
-import type { Tone } from '../../theme';
 import { joinParts } from '../../utils/text';
 import { formatRelativeTime } from '../../utils/time';
 import { SKIP_REASON_LABELS } from '../imports/orderLabels';
-import { Button, Chip, EmptyState, ListRow, QueryView, RowGroup } from '../shared';
+import {
+  Button,
+  Chip,
+  EmptyState,
+  ListRow,
+  QueryView,
+  RowGroup,
+  type ChipAppearance,
+} from '../shared';
 
 const PAGE_SIZE = 20;
-const STATE_APPEARANCES: Record<OrderState, { label: string; tone: Tone }> = {
+const STATE_APPEARANCES: Record<OrderState, ChipAppearance> = {
   pending: { label: 'Checking', tone: 'info' },
   needs_review: { label: 'To fix', tone: 'warning' },
   imported: { label: 'Delivery created', tone: 'success' },

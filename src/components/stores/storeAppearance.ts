@@ -8,13 +8,14 @@ import type {
 } from '../../services/api/generated/endpoints.schemas';
 import type { Tone } from '../../theme';
 import { formatRelativeTime } from '../../utils/time';
+import type { ChipAppearance } from '../shared';
 
 export const PLATFORMS: Record<StorePlatform, { label: string; icon: LucideIcon; tone: Tone }> = {
   shopify: { label: 'Shopify', icon: ShoppingBag, tone: 'success' },
   woocommerce: { label: 'WooCommerce', icon: ShoppingCart, tone: 'violet' },
 };
 
-export function getStoreStatus(connection: StoreConnectionResponse): { label: string; tone: Tone } {
+export function getStoreStatus(connection: StoreConnectionResponse): ChipAppearance {
   if (!connection.hasSecret) {
     return { label: 'Set up', tone: 'warning' };
   }

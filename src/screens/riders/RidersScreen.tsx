@@ -51,13 +51,12 @@ function summarizeRiders(riders: RiderResponse[]): string {
 
 export function RidersScreen() {
   const navigation = useAppNavigation();
-  const canWrite = useHasPermission('fleet:write');
   const canManageCash = useHasPermission('cash:manage');
   const query = useRidersQuery({ isPolling: useIsFocused() });
   const [sheet, setSheet] = useState<{ kind: RiderSheetKind; rider: RiderResponse } | null>(null);
   const OpenSheet = sheet && SHEETS[sheet.kind];
   const riders = [...(query.data ?? [])].sort(compareRiders);
-  const hasFab = canWrite && riders.length > 0;
+  const hasFab = riders.length > 0;
   const addRider = () => navigation.navigate('RiderForm');
 
   const cashButton = canManageCash && (
@@ -83,15 +82,9 @@ export function RidersScreen() {
           <EmptyState
             icon={Bike}
             title="No riders yet"
-            message={
-              canWrite
-                ? 'Add your own riders to assign them deliveries and follow them on the map.'
-                : 'An owner or a dispatcher can add the first one.'
-            }
+            message="Add your own riders to assign them deliveries and follow them on the map."
           >
-            {canWrite && (
-              <Button label="Add rider" icon={Plus} requiresNetwork onPress={addRider} />
-            )}
+            <Button label="Add rider" icon={Plus} requiresNetwork onPress={addRider} />
           </EmptyState>
         }
       />

@@ -4,7 +4,7 @@ import type {
   CsvLayout,
   RowResult,
 } from '../../../services/api/generated/endpoints.schemas';
-import type { Tone } from '../../../theme';
+import type { ChipAppearance } from '../../shared';
 
 export const CSV_IMPORT_TITLE = 'Import orders';
 
@@ -37,7 +37,7 @@ export const LAYOUT_LABELS: Record<CsvLayout, string | null> = {
   generic: null,
 };
 
-export const RESULT_APPEARANCES: Record<RowResult, { label: string; tone: Tone }> = {
+export const RESULT_APPEARANCES: Record<RowResult, ChipAppearance> = {
   ready: { label: 'Ready', tone: 'success' },
   needs_review: { label: 'To fix', tone: 'warning' },
   duplicate: { label: 'Already imported', tone: 'neutral' },

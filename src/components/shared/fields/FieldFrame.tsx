@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, sizes, spacing, tones } from '../../../theme';
+import { colors, radii, sizes, spacing, tones, typography } from '../../../theme';
 import { AppText } from '../AppText';
 
 interface FieldFrameProps {
@@ -53,6 +53,16 @@ export const inputBoxStyles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.control - 2,
+    paddingVertical: 0,
+    paddingLeft: 0,
+    paddingRight: spacing.sm,
+    fontSize: typography.bodyLarge.fontSize,
+    color: colors.text,
   },
   focused: { borderColor: colors.brand, boxShadow: `0 0 0 3px ${tones.accent.background}` },
   invalid: { borderColor: tones.danger.foreground },

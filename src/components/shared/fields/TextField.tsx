@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { colors, MAX_FONT_SCALE, sizes, spacing, typography } from '../../../theme';
+import { colors, MAX_FONT_SCALE } from '../../../theme';
 import type { FieldProps } from './field.types';
 import { FieldFrame, inputBoxStyles } from './FieldFrame';
 
@@ -64,7 +64,7 @@ export function TextField<Values extends FieldValues, Output>({
           }}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textMuted}
-          style={[styles.input, inputProps.multiline && styles.multilineInput, style]}
+          style={[inputBoxStyles.input, inputProps.multiline && styles.multilineInput, style]}
           {...nextKeyProps}
           {...inputProps}
         />
@@ -75,17 +75,5 @@ export function TextField<Values extends FieldValues, Output>({
 }
 
 const styles = StyleSheet.create({
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: sizes.control - 2,
-    paddingVertical: 0,
-    paddingLeft: 0,
-    paddingRight: spacing.sm,
-    fontSize: typography.bodyLarge.fontSize,
-    color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
   multilineInput: { minHeight: 88, paddingVertical: 14, textAlignVertical: 'top' },
 });
