@@ -4,6 +4,7 @@ from collections.abc import Awaitable, Callable, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
+import structlog
 from sqlalchemy import ColumnElement, Row, Select, func, select
 
 from dropline.auth.caller import Caller
@@ -14,6 +15,8 @@ from dropline.partners.models import Partner
 
 # The limit applies to each pickup, so that one location's backlog never delays another's jobs.
 MAX_DELIVERIES_PER_LOCATION = 50
+
+logger = structlog.get_logger()
 
 
 class NobodyAvailableError(Exception):
@@ -41,6 +44,9 @@ async def run_rule(runtime: Runtime, rule: Rule) -> None:
                 await _apply_if_matching(uow, rule, partner_id, delivery_id)
         except NobodyAvailableError:
             skipped_location_ids.add(location_id)
+        except Exception:
+            # The delivery stays first in the queue, so raising would block all that follow it.
+            logger.exception("rule_failed", rule=rule.actor, delivery_id=str(delivery_id))
 
 
 def _select_matches(uow: UnitOfWork, rule: Rule) -> Select[UUID, UUID, UUID]:

@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from sqlalchemy import func, select
+from sqlalchemy import delete, exists, func, select
 
 from dropline.core.runtime import Job, Runtime
 from dropline.couriers.automation import AUTO_ASSIGN_RULE, AUTO_HANDOFF_RULE
@@ -9,8 +9,10 @@ from dropline.couriers.dispatch import (
     NO_COURIER_ALERT_RULE,
     RELEASE_RULE,
 )
+from dropline.couriers.models import JobDecline, NoCourierAlert
 from dropline.couriers.rules import run_rule
 from dropline.deliveries.changes import DISPATCH_JOB
+from dropline.deliveries.models import IS_ACTIVE, Delivery
 
 TRY_DISPATCH_LOCK = select(func.pg_try_advisory_xact_lock(func.hashtext(DISPATCH_JOB)))
 
@@ -37,4 +39,15 @@ async def dispatch_deliveries(runtime: Runtime) -> None:
                 await run_rule(runtime, rule)
 
 
-JOBS = [Job(DISPATCH_JOB, dispatch_deliveries, timedelta(seconds=10))]
+async def purge_dispatch_records(runtime: Runtime) -> None:
+    """Delete the declines and alert records of deliveries that are no longer active."""
+    async with runtime.begin() as uow:
+        for model in (JobDecline, NoCourierAlert):
+            is_active = exists().where(Delivery.id == model.delivery_id, IS_ACTIVE)
+            await uow.session.execute(delete(model).where(~is_active))
+
+
+JOBS = [
+    Job(DISPATCH_JOB, dispatch_deliveries, timedelta(seconds=10)),
+    Job("couriers.purge_dispatch_records", purge_dispatch_records, timedelta(hours=1)),
+]
