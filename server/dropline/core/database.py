@@ -7,8 +7,10 @@ from typing import Annotated, Any
 from uuid import UUID
 
 import orjson
+from psycopg.errors import ForeignKeyViolation
 from sqlalchemy import DateTime, Double, Enum, ForeignKey, MetaData, Numeric, Text
 from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 from uuid_utils.compat import uuid7
@@ -51,6 +53,13 @@ class Base(DeclarativeBase):
             values_callable=lambda members: [member.value for member in members],
         ),
     }
+
+
+def is_missing_partner_error(error: IntegrityError) -> bool:
+    """Return whether `error` comes from a `PartnerId` column whose partner does not exist."""
+    if not isinstance(error.orig, ForeignKeyViolation):
+        return False
+    return (error.orig.diag.constraint_name or "").endswith("_partner_id")
 
 
 def create_engine(settings: DatabaseSettings) -> AsyncEngine:

@@ -6,6 +6,7 @@ from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from starlette.exceptions import HTTPException
 
+from dropline.core.database import is_missing_partner_error
 from dropline.core.errors import (
     ApiError,
     InvalidInputError,
@@ -14,6 +15,7 @@ from dropline.core.errors import (
     NotFoundError,
     PayloadTooLargeError,
     ServiceUnavailableError,
+    UnauthenticatedError,
 )
 
 PROBLEM_MEDIA_TYPE = "application/problem+json"
@@ -53,6 +55,15 @@ def add_error_handlers(app: FastAPI) -> None:
     async def handle_http_error(request: Request, error: HTTPException) -> Response:
         error_class = ERRORS_BY_STATUS.get(error.status_code, MalformedRequestError)
         return create_problem_response(request, error_class(error.detail, headers=error.headers))
+
+    @app.exception_handler(sqlalchemy.exc.IntegrityError)
+    async def handle_integrity_error(
+        request: Request, error: sqlalchemy.exc.IntegrityError
+    ) -> Response:
+        if not is_missing_partner_error(error):
+            raise error
+        detail = "The caller's partner was deleted during the request"
+        return create_problem_response(request, UnauthenticatedError(detail))
 
     @app.exception_handler(sqlalchemy.exc.OperationalError)
     @app.exception_handler(sqlalchemy.exc.TimeoutError)

@@ -1,5 +1,7 @@
 """Deletes a partner with all of its rows and files."""
 
+from uuid import UUID
+
 import structlog
 from sqlalchemy import delete, func, select
 
@@ -8,23 +10,19 @@ from dropline.billing.closing import check_account_is_settled
 from dropline.cash_settlements.balances import get_courier_held_cash
 from dropline.core.errors import InvalidInputError
 from dropline.core.runtime import UnitOfWork
-from dropline.deliveries.models import IS_ACTIVE_AND_LIVE, Delivery, PartnerCounter
+from dropline.deliveries.models import IS_ACTIVE, IS_ACTIVE_AND_LIVE, Delivery, PartnerCounter
+from dropline.locations.models import Location
 from dropline.members.service import lock_team
+from dropline.order_imports.locks import lock_order_imports
 from dropline.partners.errors import ActiveDeliveriesError, CourierCashUnsettledError
 from dropline.partners.models import Partner
+from dropline.riders.models import Rider
 
 logger = structlog.get_logger()
 
 
 async def check_partner_can_be_deleted(uow: UnitOfWork, partner: Partner) -> None:
-    active_count = await uow.session.scalar(
-        select(func.count()).where(Delivery.partner_id == partner.id, IS_ACTIVE_AND_LIVE)
-    )
-    if active_count:
-        raise ActiveDeliveriesError(
-            f"The partner has {active_count} active deliveries; complete or cancel them first",
-            extensions={"activeCount": active_count},
-        )
+    await _check_no_active_deliveries(uow, partner)
     await check_account_is_settled(uow, partner)
     if held_cash := await get_courier_held_cash(uow, partner.id):
         raise CourierCashUnsettledError(
@@ -40,8 +38,9 @@ async def delete_partner_data(uow: UnitOfWork, caller: Caller, confirmation: str
             "confirmation", "confirmation_mismatch", "confirmation must equal the partner's name"
         )
     await lock_team(uow, caller)
-    # Every delivery write holds this lock, so none can commit between the check and the deletion.
-    await uow.session.get(PartnerCounter, partner.id, with_for_update={"key_share": True})
+    # Checked before the locks too, so that a refusal never delays a running business.
+    await _check_no_active_deliveries(uow, partner)
+    await _lock_out_delivery_writes(uow, partner.id)
     await check_partner_can_be_deleted(uow, partner)
 
     await uow.session.execute(delete(Partner).where(Partner.id == partner.id))
@@ -49,3 +48,30 @@ async def delete_partner_data(uow: UnitOfWork, caller: Caller, confirmation: str
     # and not files without an owner.
     await uow.runtime.storage.delete_files(str(partner.id))
     logger.info("partner_deleted", partner_id=str(partner.id))
+
+
+async def _lock_out_delivery_writes(uow: UnitOfWork, partner_id: UUID) -> None:
+    """Keep every delivery write from committing between the check and the deletion.
+
+    The counter alone would do that, but the cascade would then wait for a row whose writer waits
+    for the counter. So the rows that precede the counter in the lock order are locked first.
+    """
+    await lock_order_imports(uow, partner_id)
+    for statement in (
+        select(Delivery.id).where(IS_ACTIVE).filter_by(partner_id=partner_id).order_by(Delivery.id),
+        select(Location.id).filter_by(partner_id=partner_id).order_by(Location.id),
+        select(Rider.id).filter_by(partner_id=partner_id).order_by(Rider.id),
+        select(PartnerCounter.partner_id).filter_by(partner_id=partner_id),
+    ):
+        await uow.session.execute(statement.with_for_update())
+
+
+async def _check_no_active_deliveries(uow: UnitOfWork, partner: Partner) -> None:
+    active_count = await uow.session.scalar(
+        select(func.count()).where(Delivery.partner_id == partner.id, IS_ACTIVE_AND_LIVE)
+    )
+    if active_count:
+        raise ActiveDeliveriesError(
+            f"The partner has {active_count} active deliveries; complete or cancel them first",
+            extensions={"activeCount": active_count},
+        )

@@ -1,5 +1,9 @@
+import asyncio
+from uuid import uuid4
+
 import pytest
 
+from dropline.riders import service as riders
 from tests.support.billing import change_plan, close_open_invoices, finish_platform_delivery
 from tests.support.problems import get_status_and_code
 
@@ -90,3 +94,43 @@ async def test_address_can_sign_up_again_after_deletion(accounts):
     new_tokens = await accounts.create_account()
 
     assert (await accounts.get_session(new_tokens)).status_code == 200
+
+
+async def test_deletion_racing_sandbox_writes_gives_no_server_error(business, test_key_client):
+    body = business.build_delivery_body(riderId=str(business.rider.id))
+    delivery = (await test_key_client.post("/deliveries", json=body)).json()
+
+    async def repeat_until_refused(send_request):
+        while (response := await send_request()).is_success:
+            pass
+        return response
+
+    def edit_delivery():
+        return test_key_client.patch(
+            f"/deliveries/{delivery['id']}", json={"itemsNote": str(uuid4())}
+        )
+
+    deletion, *refusals = await asyncio.gather(
+        delete_business(business),
+        repeat_until_refused(lambda: test_key_client.post("/deliveries", json=body)),
+        repeat_until_refused(edit_delivery),
+    )
+
+    assert deletion.status_code == 204
+    assert {response.status_code for response in refusals} <= {401, 404}
+
+
+async def test_write_whose_partner_is_deleted_after_authentication_answers_401(
+    business, monkeypatch
+):
+    create_rider = riders.create_rider
+
+    async def delete_business_first(*arguments):
+        await delete_business(business)
+        return await create_rider(*arguments)
+
+    monkeypatch.setattr(riders, "create_rider", delete_business_first)
+
+    response = await business.owner.post("/riders", json={"name": "Ana", "phone": "099000002"})
+
+    assert get_status_and_code(response) == (401, "unauthenticated")
