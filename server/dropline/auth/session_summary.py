@@ -6,7 +6,7 @@ from dropline.auth.schemas import SessionResponse
 from dropline.core.runtime import UnitOfWork
 from dropline.locations.models import Location
 from dropline.members.schemas import Profile
-from dropline.partners.schemas import PartnerResponse
+from dropline.partners.service import build_partner_response
 
 
 async def build_session_response(uow: UnitOfWork, caller: Caller) -> SessionResponse:
@@ -16,7 +16,7 @@ async def build_session_response(uow: UnitOfWork, caller: Caller) -> SessionResp
     )
     return SessionResponse(
         member=Profile.model_validate(caller.member),
-        partner=PartnerResponse.model_validate(caller.partner),
+        partner=await build_partner_response(uow, caller.partner),
         permissions=sorted(caller.permissions),
         needs_onboarding=Permission.MANAGE_BUSINESS in caller.permissions and not has_location,
     )

@@ -5,6 +5,7 @@ from dropline.core.dependencies import Uow
 from dropline.partners.deletion import check_partner_can_be_deleted, delete_partner_data
 from dropline.partners.regions import build_region_list
 from dropline.partners.schemas import PartnerDeletion, PartnerResponse, PartnerUpdate, RegionList
+from dropline.partners.service import build_partner_response
 from dropline.partners.settings import apply_settings
 
 router = APIRouter(tags=["Partner"])
@@ -19,7 +20,7 @@ async def list_regions() -> RegionList:
 @router.patch("/partner")
 async def update_partner(uow: Uow, caller: BusinessManager, body: PartnerUpdate) -> PartnerResponse:
     """Change settings. A new `timeZone` also recounts analytics by the new local days."""
-    return PartnerResponse.model_validate(await apply_settings(uow, caller, body))
+    return await build_partner_response(uow, await apply_settings(uow, caller, body))
 
 
 @router.get("/partner/deletion", status_code=204)

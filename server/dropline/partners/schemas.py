@@ -1,4 +1,5 @@
 from collections.abc import Collection
+from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 from zoneinfo import available_timezones
@@ -6,12 +7,21 @@ from zoneinfo import available_timezones
 from pydantic import AfterValidator, Field
 from pydantic_core import PydanticCustomError
 
+from dropline.billing.models import PlanId
 from dropline.core.regions import REGIONS
 from dropline.core.schemas import RequestSchema, Schema, limit_text
 from dropline.partners.models import BusinessType, DeliveryMode
 
-# These two files of the time zone database name no place.
+# These two files of the time zone database name no region.
 TIME_ZONES = frozenset(available_timezones() - {"localtime", "Factory"})
+# PostgreSQL reads these names as abbreviations of a fixed offset, without daylight-saving time.
+# Each is stored as the zone that it is an alias of.
+ZONES_BY_ABBREVIATION = {
+    "CET": "Europe/Brussels",
+    "EET": "Europe/Athens",
+    "MET": "Europe/Brussels",
+    "WET": "Europe/Lisbon",
+}
 
 
 def _require_one_of(values: Collection[str], *, code: str, expected: str) -> AfterValidator:
@@ -48,12 +58,12 @@ TimeZone = Annotated[
     str,
     limit_text(64),
     _require_one_of(TIME_ZONES, code="invalid_time_zone", expected="an IANA time zone name"),
+    AfterValidator(lambda name: ZONES_BY_ABBREVIATION.get(name, name)),
     Field(examples=["America/Montevideo"]),
 ]
 
 
-class PartnerResponse(Schema):
-    id: UUID
+class PartnerSettings(Schema):
     name: str
     type: BusinessType
     country: str
@@ -63,6 +73,12 @@ class PartnerResponse(Schema):
     auto_assign_riders: bool
     auto_handoff_minutes: int | None
     requires_delivery_pin: bool
+
+
+class PartnerResponse(PartnerSettings):
+    id: UUID
+    plan_id: PlanId
+    created_at: datetime
 
 
 class PartnerUpdate(RequestSchema):

@@ -1,6 +1,7 @@
 import pytest
 
 from dropline.core.regions import REGIONS
+from tests.support.billing import change_plan
 
 
 async def get_partner(business):
@@ -71,3 +72,20 @@ async def test_new_time_zone_moves_a_delivery_to_its_new_local_day(business):
 
     analytics = (await business.owner.get("/analytics?from=2027-03-11&to=2027-03-17")).json()
     assert analytics["totalCount"] == 1
+
+
+async def test_zone_named_like_an_abbreviation_keeps_its_summer_time(business, clock):
+    await business.owner.patch("/partner", json={"timeZone": "CET"})
+    # 10 July at 22:30 UTC, which is 11 July at 00:30 in summer time.
+    clock.advance(days=122, hours=7, minutes=30)
+    await business.create_delivery()
+
+    analytics = (await business.owner.get("/analytics?from=2027-07-11&to=2027-07-17")).json()
+
+    assert analytics["totalCount"] == 1
+
+
+async def test_partner_names_its_current_plan(business):
+    await change_plan(business, "growth")
+
+    assert (await get_partner(business))["planId"] == "growth"

@@ -48,6 +48,8 @@ export function createSession(role: Role = 'owner'): Session {
       autoAssignRiders: false,
       autoHandoffMinutes: null,
       requiresDeliveryPin: false,
+      planId: 'free',
+      createdAt: '2027-01-04T12:00:00Z',
     },
     permissions: ROLE_PERMISSIONS[role],
     needsOnboarding: false,
