@@ -144,4 +144,5 @@ REQUEST_PARTS = {"body", "query", "path", "header"}
 def _format_field_path(location: Sequence[str | int]) -> str:
     if len(location) > 1 and location[0] in REQUEST_PARTS:
         location = location[1:]
-    return ".".join(map(str, location)) or "body"
+    # An unknown field's name is the client's text, and a batch stores its errors in PostgreSQL.
+    return ".".join(map(str, location)).replace("\x00", "\ufffd") or "body"

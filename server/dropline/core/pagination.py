@@ -16,6 +16,7 @@ from dropline.core.schemas import RequestSchema, Schema, limit_text
 MAX_PAGE_SIZE = 200
 
 ItemT = TypeVar("ItemT")
+BigInt = Annotated[int, Field(ge=-(2**63), lt=2**63)]
 
 
 class PageQuery(RequestSchema):
@@ -57,7 +58,8 @@ async def fetch_page(
 
 @cache
 def _get_key_adapter(*column_types: type) -> TypeAdapter[tuple[Any, ...]]:
-    return TypeAdapter(tuple[*column_types])  # type: ignore[valid-type]
+    key_types = [BigInt if column_type is int else column_type for column_type in column_types]
+    return TypeAdapter(tuple[*key_types])  # type: ignore[valid-type]
 
 
 def _decode_cursor(adapter: TypeAdapter[tuple[Any, ...]], cursor: str) -> tuple[Any, ...]:

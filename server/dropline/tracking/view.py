@@ -92,7 +92,7 @@ def build_tracking_view(uow: UnitOfWork, tracked: TrackedDelivery) -> TrackingVi
         markers=_list_markers(delivery, position),
         pin=delivery.pin,
         cash_due=_format_cash(delivery, partner.country),
-        rider_name=delivery.assignee.name.split()[0] if delivery.assignee else None,
+        rider_name=delivery.assignee.name.partition(" ")[0] if delivery.assignee else None,
         rider_caption=_describe_position(position, now),
     )
 

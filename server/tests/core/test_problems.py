@@ -1,3 +1,6 @@
+import base64
+import json
+
 import pytest
 
 from dropline.deliveries import listing
@@ -54,3 +57,11 @@ async def test_unhandled_exception_reveals_only_the_request_id(business, monkeyp
     response = await business.owner.get("/deliveries")
 
     assert response.json()["detail"] == f"Request {response.headers['Request-Id']} failed"
+
+
+async def test_cursor_outside_its_column_type_is_refused(business):
+    cursor = base64.urlsafe_b64encode(json.dumps([2**63]).encode()).decode()
+
+    response = await business.owner.get("/billing/invoices", params={"cursor": cursor})
+
+    assert get_status_and_code(response) == (422, "validation_failed")

@@ -1,3 +1,7 @@
+import json
+
+import pytest
+
 from dropline.deliveries.models import Delivery
 from tests.support.database import count_rows, update_subscription
 from tests.support.problems import get_error_fields
@@ -60,3 +64,17 @@ async def test_batch_above_1000_items_is_refused(business, live_key_client):
 
     assert get_error_fields(response) == ["items"]
     assert "1000" in response.json()["detail"]
+
+
+@pytest.mark.parametrize("field_name", ["\x00", "\ud800"])
+async def test_unknown_field_with_an_unstorable_name_fails_only_its_item(
+    business, live_key_client, field_name
+):
+    items = [business.build_delivery_body(**{field_name: 1}), business.build_delivery_body()]
+    headers = {"Content-Type": "application/json", "Idempotency-Key": "batch-1"}
+
+    response = await live_key_client.post(
+        "/deliveries/batch", content=json.dumps({"items": items}), headers=headers
+    )
+
+    assert get_statuses(response) == [422, 201]

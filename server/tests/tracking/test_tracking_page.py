@@ -157,3 +157,12 @@ async def test_database_outage_gets_the_error_page(anonymous_client, monkeypatch
 
     assert response.status_code == 503
     assert "Tracking isn’t available right now" in response.text
+
+
+async def test_rider_name_of_a_control_character_does_not_break_the_page(
+    business, anonymous_client
+):
+    await business.owner.patch(f"/riders/{business.rider.id}", json={"name": "\x1f"})
+    delivery = await business.create_delivery("assigned")
+
+    assert (await anonymous_client.get(delivery["trackingUrl"])).status_code == 200
