@@ -2,13 +2,12 @@
 
 from dataclasses import dataclass, replace
 from datetime import UTC, date, datetime, timedelta
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, and_
 
 from dropline.analytics.schemas import AnalyticsQuery
 from dropline.core.errors import InvalidInputError
-from dropline.core.local_days import get_day_end, get_day_start
+from dropline.core.local_days import check_day_order, get_day_end, get_day_start, get_local_day
 from dropline.deliveries.models import Delivery
 from dropline.partners.models import Partner
 
@@ -50,13 +49,10 @@ class DayRange:
 
 
 def resolve_range(query: AnalyticsQuery, partner: Partner, now: datetime) -> DayRange:
-    last_day = query.to or now.astimezone(ZoneInfo(partner.time_zone)).date()
+    last_day = query.to or get_local_day(now, partner.time_zone)
     first_day = query.from_ or last_day - timedelta(days=DEFAULT_DAY_COUNT - 1)
     day_range = DayRange(first_day, last_day, partner.time_zone)
-    if first_day > last_day:
-        raise InvalidInputError.for_field(
-            "from", "range_reversed", f"from ({first_day}) is after to ({last_day})"
-        )
+    check_day_order(first_day, last_day)
     if day_range.day_count > MAX_DAY_COUNT:
         raise InvalidInputError.for_field(
             "from",

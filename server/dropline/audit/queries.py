@@ -6,8 +6,8 @@ from dropline.audit.models import AuditEntry
 from dropline.audit.schemas import AuditQuery
 from dropline.auth.caller import Caller
 from dropline.auth.permissions import Permission
-from dropline.core.errors import ForbiddenError, InvalidInputError, NotFoundError
-from dropline.core.local_days import get_day_end, get_day_start
+from dropline.core.errors import ForbiddenError, NotFoundError
+from dropline.core.local_days import match_local_days
 from dropline.core.pagination import fetch_page
 from dropline.core.runtime import UnitOfWork
 from dropline.deliveries.models import Delivery
@@ -18,23 +18,17 @@ async def fetch_audit_page(
 ) -> tuple[list[AuditEntry], str | None]:
     if Permission.READ_AUDIT not in caller.permissions:
         await _require_delivery_target(uow, caller, query.target_id)
-    if query.from_date and query.to_date and query.from_date > query.to_date:
-        raise InvalidInputError.for_field(
-            "to", "invalid_range", f"to ({query.to_date}) is before from ({query.from_date})"
-        )
 
-    time_zone = caller.partner.time_zone
-    statement = select(AuditEntry).where(AuditEntry.partner_id == caller.partner.id)
+    statement = select(AuditEntry).where(
+        AuditEntry.partner_id == caller.partner.id,
+        match_local_days(AuditEntry.at, query.from_date, query.to_date, caller.partner.time_zone),
+    )
     if query.category:
         statement = statement.where(AuditEntry.category == query.category)
     if query.actor:
         statement = statement.where(AuditEntry.actor == query.actor)
     if query.target_id:
         statement = statement.where(AuditEntry.target_id == query.target_id)
-    if query.from_date:
-        statement = statement.where(AuditEntry.at >= get_day_start(query.from_date, time_zone))
-    if query.to_date:
-        statement = statement.where(AuditEntry.at < get_day_end(query.to_date, time_zone))
     return await fetch_page(
         uow.session, statement, query, order_by=[AuditEntry.at, AuditEntry.id], descending=True
     )

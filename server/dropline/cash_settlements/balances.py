@@ -2,13 +2,12 @@
 
 from decimal import Decimal
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, and_, case, func, literal, select, union_all
 
 from dropline.cash_settlements.models import CashSettlement
 from dropline.cash_settlements.schemas import ZERO, CashBalance, CashBalances, RiderCashBalance
-from dropline.core.local_days import get_day_start
+from dropline.core.local_days import get_day_start, get_local_day
 from dropline.core.runtime import UnitOfWork
 from dropline.deliveries.models import HAS_UNSETTLED_CASH, Delivery, FulfilledBy
 from dropline.partners.models import Partner
@@ -32,7 +31,7 @@ def match_unsettled_deliveries(partner_id: UUID, rider_id: UUID | None) -> Colum
 
 
 async def get_balances(uow: UnitOfWork, partner: Partner) -> CashBalances:
-    today = uow.now().astimezone(ZoneInfo(partner.time_zone)).date()
+    today = get_local_day(uow.now(), partner.time_zone)
     unsettled = (
         select(
             case((~IS_PLATFORM_DELIVERY, Delivery.assignee_id)).label("rider_id"),

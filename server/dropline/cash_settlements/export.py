@@ -13,7 +13,7 @@ from dropline.cash_settlements.models import CashSettlement
 from dropline.cash_settlements.schemas import CashExportQuery
 from dropline.cash_settlements.service import SETTLEMENT_ORDER
 from dropline.core.csv_export import CsvRow, create_csv_response
-from dropline.core.local_days import get_day_end, get_day_start
+from dropline.core.local_days import match_local_days
 from dropline.core.pagination import MAX_PAGE_SIZE, PageQuery, fetch_page
 from dropline.core.runtime import Runtime, UnitOfWork
 
@@ -35,13 +35,10 @@ async def export_settlements(
     uow: UnitOfWork, caller: Caller, query: CashExportQuery
 ) -> StreamingResponse:
     time_zone = caller.partner.time_zone
-    statement = select(CashSettlement).where(CashSettlement.partner_id == caller.partner.id)
-    if query.from_date:
-        start = get_day_start(query.from_date, time_zone)
-        statement = statement.where(CashSettlement.settled_at >= start)
-    if query.to_date:
-        end = get_day_end(query.to_date, time_zone)
-        statement = statement.where(CashSettlement.settled_at < end)
+    statement = select(CashSettlement).where(
+        CashSettlement.partner_id == caller.partner.id,
+        match_local_days(CashSettlement.settled_at, query.from_date, query.to_date, time_zone),
+    )
 
     event = AuditEvent(AuditCategory.ACCOUNT, "cash.exported", after=query.model_dump(mode="json"))
     await record_audit_events(uow, caller, event)

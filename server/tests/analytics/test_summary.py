@@ -158,7 +158,7 @@ async def test_a_range_can_span_two_years(read_analytics):
 
 
 @pytest.mark.parametrize(
-    ("first_day", "code"), [("2026-12-31", "range_too_long"), ("2029-01-01", "range_reversed")]
+    ("first_day", "code"), [("2026-12-31", "range_too_long"), ("2029-01-01", "invalid_range")]
 )
 async def test_an_invalid_range_is_a_field_error(business, first_day, code):
     response = await business.viewer.get(f"/analytics?from={first_day}&to=2028-12-31")

@@ -147,3 +147,9 @@ async def test_export_is_audited(business):
 
     [entry] = (await business.owner.get("/audit")).json()["items"]
     assert entry["action"] == "cash.exported"
+
+
+async def test_export_refuses_a_reversed_range(business):
+    response = await business.dispatcher.get("/cash/export?from=2027-03-10&to=2027-03-09")
+
+    assert response.json()["errors"][0]["code"] == "invalid_range"
