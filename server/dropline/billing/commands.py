@@ -10,12 +10,11 @@ from sqlalchemy import select
 
 from dropline.billing.models import INVOICE_NUMBER_PREFIX, Invoice, InvoiceStatus
 from dropline.billing.payments import close_invoice
-from dropline.core.commands import run_command
+from dropline.core.commands import print_table, run_command
 from dropline.core.errors import NotFoundError
 from dropline.core.runtime import UnitOfWork
 
-ROW_FORMAT = "{:<10} {:<8} {:>18}  {:<10}  {:<10}  {:<36}  {}"
-HEADER = ROW_FORMAT.format("NUMBER", "STATUS", "AMOUNT", "ISSUED", "DUE", "PARTNER", "BUSINESS")
+HEADERS = ["NUMBER", "STATUS", "AMOUNT", "ISSUED", "DUE", "PARTNER", "BUSINESS"]
 
 InvoiceNumber = Annotated[str, typer.Argument(help="The invoice number, such as DL-0214.")]
 
@@ -35,11 +34,13 @@ def list_invoices(
     if partner_id:
         statement = statement.where(Invoice.partner_id == partner_id)
 
-    async def read_rows(uow: UnitOfWork) -> list[str]:
-        return [_format_row(invoice, uow.now()) for invoice in await uow.session.scalars(statement)]
+    async def read_rows(uow: UnitOfWork) -> list[list[str]]:
+        return [_to_row(invoice, uow.now()) for invoice in await uow.session.scalars(statement)]
 
-    rows = run_command(read_rows)
-    typer.echo("\n".join([HEADER, *rows]) if rows else "No invoices match.")
+    if rows := run_command(read_rows):
+        print_table(HEADERS, rows)
+    else:
+        typer.echo("No invoices match.")
 
 
 @cli.command("mark-paid")
@@ -60,24 +61,23 @@ def _close_invoice_by_number(number: str, status: InvoiceStatus) -> None:
         raise typer.BadParameter(f"{number!r} is not an invoice number such as DL-0214")
     statement = select(Invoice).where(Invoice.serial_number == int(match[1]))
 
-    async def update_invoice(uow: UnitOfWork) -> str:
+    async def update_invoice(uow: UnitOfWork) -> list[str]:
         invoice = await uow.session.scalar(statement)
         if invoice is None:
             raise NotFoundError(f"No invoice has the number {number}")
         await close_invoice(uow, invoice, status)
-        return _format_row(invoice, uow.now())
+        return _to_row(invoice, uow.now())
 
-    typer.echo(f"{HEADER}\n{run_command(update_invoice)}")
+    print_table(HEADERS, [run_command(update_invoice)])
 
 
-def _format_row(invoice: Invoice, now: datetime) -> str:
-    return ROW_FORMAT.format(
+def _to_row(invoice: Invoice, now: datetime) -> list[str]:
+    return [
         invoice.number,
         "overdue" if invoice.is_overdue(now) else invoice.status,
         f"{invoice.amount:.2f} {invoice.currency}",
         f"{invoice.issued_at:%Y-%m-%d}",
         f"{invoice.due_at:%Y-%m-%d}",
         str(invoice.partner_id),
-        # A business name is user text, and must not send control codes to the terminal.
-        "".join(filter(str.isprintable, invoice.partner_name)),
-    )
+        invoice.partner_name,
+    ]

@@ -2,15 +2,14 @@ from typing import Annotated
 from uuid import UUID
 
 import typer
-from pydantic import ValidationError
 
 from dropline.auth.caller import OPERATOR_ACTOR, Caller
 from dropline.cash_settlements.balances import list_courier_held_cash
 from dropline.cash_settlements.models import CashSettlement
 from dropline.cash_settlements.schemas import CashHandover
 from dropline.cash_settlements.service import settle_cash
-from dropline.core.commands import run_command
-from dropline.core.errors import InvalidInputError, NotFoundError
+from dropline.core.commands import print_table, run_command
+from dropline.core.errors import NotFoundError
 from dropline.core.runtime import UnitOfWork
 from dropline.partners.models import Partner
 
@@ -20,13 +19,13 @@ cli = typer.Typer(no_args_is_help=True)
 @cli.command("list")
 def list_balances() -> None:
     """List the partners whose cash the platform's couriers have collected."""
-    balances = run_command(list_courier_held_cash)
-    for partner, delivery_count, amount in balances:
-        typer.echo(
-            f"{partner.id}  {amount:>12.2f} {partner.currency}  "
-            f"{delivery_count:>5} deliveries  {partner.name}"
-        )
-    if not balances:
+    rows = [
+        [str(partner.id), f"{amount:.2f} {partner.currency}", str(delivery_count), partner.name]
+        for partner, delivery_count, amount in run_command(list_courier_held_cash)
+    ]
+    if rows:
+        print_table(["PARTNER", "OUTSTANDING", "DELIVERIES", "BUSINESS"], rows)
+    else:
         typer.echo("Couriers hold no cash.")
 
 
@@ -39,10 +38,7 @@ def settle_balance(
     """Record that a partner has been paid all the cash that couriers collected for it."""
 
     async def settle_partner_cash(uow: UnitOfWork) -> CashSettlement:
-        try:
-            handover = CashHandover.model_validate({"outstanding": outstanding, "note": note})
-        except ValidationError as error:
-            raise InvalidInputError.from_pydantic(error.errors()) from error
+        handover = CashHandover.model_validate({"outstanding": outstanding, "note": note})
         partner = await uow.session.get(Partner, partner_id)
         if partner is None:
             raise NotFoundError(f"No partner has the id {partner_id}")

@@ -1,7 +1,7 @@
 """Support for the operator's CLI commands."""
 
 import asyncio
-from collections.abc import Awaitable, Callable
+from collections.abc import Awaitable, Callable, Iterable, Sequence
 from typing import TypeVar
 
 import typer
@@ -33,3 +33,11 @@ def run_command(operation: Callable[[UnitOfWork], Awaitable[ResultT]]) -> Result
     except ValidationError as error:
         typer.echo(f"Error: {InvalidInputError.from_pydantic(error.errors()).detail}", err=True)
         raise typer.Exit(1) from error
+
+
+def print_table(headers: Sequence[str], rows: Iterable[Sequence[str]]) -> None:
+    # Cells hold users' text, which must not send control codes to the terminal.
+    table = [["".join(filter(str.isprintable, cell)) for cell in row] for row in [headers, *rows]]
+    widths = [max(map(len, column)) for column in zip(*table, strict=True)]
+    for row in table:
+        typer.echo("  ".join(map(str.ljust, row, widths)).rstrip())

@@ -1,10 +1,9 @@
-from collections.abc import Iterable
 from typing import Annotated
 from uuid import UUID
 
 import typer
 
-from dropline.core.commands import run_command
+from dropline.core.commands import print_table, run_command
 from dropline.core.runtime import UnitOfWork
 from dropline.couriers import service
 from dropline.couriers.portal.links import clear_portal_link, issue_portal_link
@@ -45,7 +44,7 @@ def list_couriers() -> None:
         job_counts = await count_active_deliveries(uow, [courier.id for courier in couriers])
         return [_to_courier_row(courier, job_counts[courier.id]) for courier in couriers]
 
-    _print_table(["ID", "NAME", "PHONE", "STATE", "JOBS", "LAST POSITION"], run_command(load_rows))
+    print_table(["ID", "NAME", "PHONE", "STATE", "JOBS", "LAST POSITION"], run_command(load_rows))
 
 
 @cli.command("update")
@@ -107,7 +106,7 @@ def list_jobs() -> None:
         ]
         for job in run_command(service.list_active_jobs)
     ]
-    _print_table(["JOB", "STATUS", "COURIER", "PICKUP", "DUE"], rows)
+    print_table(["JOB", "STATUS", "COURIER", "PICKUP", "DUE"], rows)
 
 
 @cli.command("fail-job")
@@ -129,10 +128,3 @@ def _to_courier_row(courier: Rider, job_count: int) -> list[str]:
         f"{job_count}/{courier.capacity}",
         courier.last_seen_at.strftime(TIME_FORMAT) if courier.last_seen_at else "never",
     ]
-
-
-def _print_table(headers: list[str], rows: Iterable[list[str]]) -> None:
-    table = [headers, *rows]
-    widths = [max(map(len, column)) for column in zip(*table, strict=True)]
-    for row in table:
-        typer.echo("  ".join(map(str.ljust, row, widths)).rstrip())
