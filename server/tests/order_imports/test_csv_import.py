@@ -4,6 +4,8 @@ import json
 from dropline.deliveries.creation import CHUNK_SIZE
 from dropline.order_imports import conversion
 from dropline.order_imports.conversion import CONVERT_JOB_NAME
+from dropline.order_imports.spreadsheets import uploads
+from tests.support.database import record_connection_counts
 from tests.support.store_orders import (
     KNOWN_ADDRESS,
     build_shopify_order,
@@ -206,3 +208,11 @@ async def test_another_partner_cannot_read_the_progress(other_business, upload_c
     response = await other_business.owner.get(f"/order-imports/csv/{started['id']}")
 
     assert response.status_code == 404
+
+
+async def test_no_connection_is_held_while_a_file_is_parsed(runtime, upload_csv, monkeypatch):
+    connection_counts = record_connection_counts(runtime, monkeypatch, uploads, "read_order_file")
+
+    await upload_csv(build_file(build_row()))
+
+    assert connection_counts == [0]

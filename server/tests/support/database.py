@@ -45,3 +45,15 @@ def record_statements(runtime):
         yield statements
     finally:
         event.remove(runtime.engine.sync_engine, "before_cursor_execute", record)
+
+
+def record_connection_counts(runtime, monkeypatch, module, function_name):
+    """Return a list that receives the number of connections in use at each call of the function."""
+    function, connection_counts = getattr(module, function_name), []
+
+    def record_and_call(*arguments, **options):
+        connection_counts.append(runtime.engine.pool.checkedout())
+        return function(*arguments, **options)
+
+    monkeypatch.setattr(module, function_name, record_and_call)
+    return connection_counts

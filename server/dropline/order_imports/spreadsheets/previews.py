@@ -26,7 +26,7 @@ SAMPLE_ROW_COUNT = 50
 
 async def preview_upload(uow: UnitOfWork, caller: Caller, upload: CsvUpload) -> CsvPreview:
     location = await get_location(uow, caller, upload.location_id)
-    order_file = await read_upload(caller, upload)
+    order_file = await read_upload(uow, caller, upload)
     orders = [] if order_file.missing_fields else order_file.orders
     known_orders = await find_known_orders(uow, caller, orders)
     checker = OrderChecker(uow, caller.partner)

@@ -37,7 +37,7 @@ REQUIRED_FIELD_LABELS = dict(
 async def import_upload(uow: UnitOfWork, caller: Caller, upload: CsvUpload) -> CsvImport:
     """Store all new orders at once, convert the first chunk, and leave the rest to a worker."""
     location = await get_location(uow, caller, upload.location_id)
-    order_file = await read_upload(caller, upload)
+    order_file = await read_upload(uow, caller, upload)
     if order_file.missing_fields:
         labels = ", ".join(REQUIRED_FIELD_LABELS[field] for field in order_file.missing_fields)
         raise InvalidCsvError(f"No column was found for: {labels}. Choose the columns first.")
