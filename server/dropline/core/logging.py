@@ -22,5 +22,5 @@ def configure_logging(*, level: int = logging.INFO) -> None:
     handler.setFormatter(
         structlog.stdlib.ProcessorFormatter(processor=renderer, foreign_pre_chain=shared_processors)
     )
-    # At INFO, httpx logs each webhook URL, which can hold a token.
+    # Below WARNING, libraries log URLs and job arguments, which can hold tokens.
     logging.basicConfig(level=max(level, logging.WARNING), handlers=[handler], force=True)

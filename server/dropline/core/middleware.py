@@ -72,7 +72,10 @@ def _log_request(scope: Scope, status_code: int | None, seconds: float) -> None:
 
 
 class BodyLimitMiddleware:
-    """Stops reading a body as soon as it is known to exceed its limit."""
+    """Stops reading a body as soon as it is known to exceed its limit.
+
+    FastAPI's `max_body_size` answers in plain text, without a problem document or the limit.
+    """
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app

@@ -1,4 +1,4 @@
-from anyio import to_thread
+import asyncio
 
 from dropline.core.geometry import Point, compute_distance_km
 from dropline.core.settings import Settings
@@ -10,7 +10,7 @@ from dropline.partners.models import Partner
 
 
 async def build_map_config(settings: Settings, partner: Partner) -> MapConfig:
-    tile_source = await to_thread.run_sync(get_tile_source, settings)
+    tile_source = await asyncio.to_thread(get_tile_source, settings)
     center = await _choose_center(settings, partner)
     return MapConfig(**dict(tile_source), center=MapCenter(lat=center.lat, lng=center.lng))
 
@@ -19,7 +19,7 @@ async def _choose_center(settings: Settings, partner: Partner) -> Point:
     """Return the tiles' center if it is in the partner's country, else its likeliest city."""
     country = (await get_town_index(partner.country)).country
     if settings.tiles_path:
-        center = (await to_thread.run_sync(describe_tile_set, settings.tiles_path)).center
+        center = (await asyncio.to_thread(describe_tile_set, settings.tiles_path)).center
         if center and any(
             compute_distance_km(town.point, center) < TOWN_RADIUS_KM for town in country.towns
         ):

@@ -1,8 +1,8 @@
+import asyncio
 from urllib.parse import urlsplit
 
 import sqlalchemy.exc
 import structlog
-from anyio import to_thread
 from fastapi import APIRouter
 from fastapi.responses import HTMLResponse
 
@@ -33,7 +33,7 @@ async def get_tracking_page(uow: Uow, token: str) -> HTMLResponse:
     if tracked.is_expired(uow.now()):
         return _render_unavailable_page(410)
 
-    tiles = await to_thread.run_sync(get_tile_source, uow.settings)
+    tiles = await asyncio.to_thread(get_tile_source, uow.settings)
     return render_mobile_page(
         "tracking/page.html",
         {"view": build_tracking_view(uow, tracked), "tiles": tiles},

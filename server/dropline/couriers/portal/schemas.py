@@ -9,7 +9,7 @@ from dropline.core.schemas import Latitude, Longitude, Money, RequestSchema, Sch
 from dropline.deliveries.models import DeliveryStatus, ParcelSize
 
 
-class PortalPlace(Schema):
+class PortalWaypoint(Schema):
     name: str
     address: str
     phone: str
@@ -23,8 +23,8 @@ class PortalStop(Schema):
     status: DeliveryStatus
     business_name: str
     time_zone: str
-    pickup: PortalPlace
-    drop_off: PortalPlace
+    pickup: PortalWaypoint
+    drop_off: PortalWaypoint
     items_note: str
     size: ParcelSize
     cod_amount: Money | None

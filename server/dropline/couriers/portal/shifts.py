@@ -6,7 +6,7 @@ from dropline.audit.models import AuditCategory
 from dropline.audit.service import AuditEvent, record_audit_events
 from dropline.core.runtime import UnitOfWork
 from dropline.couriers.dispatch import can_decline
-from dropline.couriers.portal.schemas import PortalPlace, PortalShift, PortalStop
+from dropline.couriers.portal.schemas import PortalShift, PortalStop, PortalWaypoint
 from dropline.couriers.portal.stops import create_rider_caller
 from dropline.deliveries.changes import DISPATCH_JOB
 from dropline.deliveries.models import (
@@ -68,14 +68,14 @@ def _to_stop(delivery: Delivery, partner: Partner, pickup_phone: str) -> PortalS
         status=delivery.status,
         business_name=partner.name,
         time_zone=partner.time_zone,
-        pickup=PortalPlace(
+        pickup=PortalWaypoint(
             name=delivery.pickup_label,
             address=delivery.pickup_address,
             phone=pickup_phone,
             lat=delivery.pickup_lat,
             lng=delivery.pickup_lng,
         ),
-        drop_off=PortalPlace(
+        drop_off=PortalWaypoint(
             name=delivery.customer_name,
             address=delivery.drop_address,
             phone=delivery.customer_phone,
