@@ -150,11 +150,23 @@ def test_repeated_row_is_an_issue():
     [
         (b"", "empty"),
         (CLEAN_FILE.encode("cp1252"), "CSV UTF-8"),
+        (CLEAN_FILE.encode("utf-16"), "CSV UTF-8"),
         (f'{CLEAN_FILE}"Ana,099\n{ROW}'.encode(), "Row 3 has a misplaced or unclosed quotation"),
         ("\n".join([HEADER, *[ROW] * 5001]).encode(), "the limit is 5,000"),
         (b"x" * (10 * 1024 * 1024 + 1), "10 MB"),
+        ("\n".join([HEADER, *["a"] * 50_001]).encode(), "the limit is 5,000"),
+        ("\n".join([HEADER, *["a," * 100] * 20_000]).encode(), "1,500,000 filled cells"),
     ],
-    ids=["empty", "legacy encoding", "unclosed quote", "order limit", "size limit"],
+    ids=[
+        "empty",
+        "Windows-1252",
+        "UTF-16",
+        "unclosed quote",
+        "order limit",
+        "size limit",
+        "row limit",
+        "cell limit",
+    ],
 )
 def test_unreadable_file_names_the_cause(content, expected_text):
     with pytest.raises(ApiError, match=expected_text):

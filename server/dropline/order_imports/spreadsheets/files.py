@@ -19,12 +19,11 @@ from dropline.order_imports.spreadsheets.columns import (
 )
 from dropline.order_imports.spreadsheets.rows import RowFormat, RowParser
 from dropline.order_imports.spreadsheets.shopify_export import is_shopify_export, merge_order_rows
-from dropline.order_imports.spreadsheets.tables import Table, read_table
+from dropline.order_imports.spreadsheets.tables import MAX_ORDER_COUNT, Table, read_table
 from dropline.order_imports.spreadsheets.values import DateOrder, DecimalMark
 from dropline.partners.models import Partner
 
 MAX_FILE_BYTES = 10 * 1024 * 1024
-MAX_ORDER_COUNT = 5000
 ONFLEET_COLUMNS = {"recipientname", "addressline1"}
 
 

@@ -3,7 +3,7 @@
 import csv
 import io
 import re
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
 from itertools import islice
 
@@ -16,6 +16,8 @@ DELIMITERS = ",;\t|"
 MAX_HEADER_ROW = 30
 MAX_HEADER_OFFSET = 50_000
 MAX_COLUMN_COUNT = 300
+MAX_ORDER_COUNT = 5000
+MAX_VALUE_COUNT = MAX_ORDER_COUNT * MAX_COLUMN_COUNT
 # Above the limit on orders, since an export can have a row for each item.
 MAX_ROW_COUNT = 50_000
 # Exports keep a spreadsheet from evaluating a cell by writing '+598… or ="099…".
@@ -39,23 +41,41 @@ class Table:
 
 
 def read_table(content: bytes) -> Table:
-    try:
-        text = content.decode("utf-8-sig")
-    except UnicodeDecodeError as error:
-        raise InvalidCsvError(
-            "This file is not UTF-8 text. In your spreadsheet, save it as “CSV UTF-8”."
-        ) from error
-
+    text = _decode_text(content)
     delimiter, header = _find_header(text[:MAX_HEADER_OFFSET])
-    rows = list(islice(_read_rows(text, delimiter, is_strict=True), MAX_ROW_COUNT + 1))
-    if len(rows) > MAX_ROW_COUNT:
-        raise PayloadTooLargeError(
-            f"This file has over {MAX_ROW_COUNT:,} rows. Split it into parts."
-        )
+    rows = _clean_rows(_read_within_limits(text, delimiter))
     return Table(
         header.cells,
         [row for row in rows if row.number > header.number and row.cells != header.cells],
     )
+
+
+def _decode_text(content: bytes) -> str:
+    try:
+        return content.decode("utf-8-sig")
+    except UnicodeDecodeError as error:
+        raise InvalidCsvError(
+            "This isn’t a CSV file in UTF-8. In your spreadsheet, choose Save As, then “CSV UTF-8”."
+        ) from error
+
+
+def _read_within_limits(text: str, delimiter: str) -> list[Row]:
+    """Check the limits on raw rows, since cleaning a cell costs far more than reading it."""
+    rows = []
+    value_count = 0
+    for row in _read_raw_rows(text, delimiter, is_strict=True):
+        rows.append(row)
+        value_count += len(row.cells) - row.cells.count("")
+        if len(rows) > MAX_ROW_COUNT:
+            raise PayloadTooLargeError(
+                f"This file has over {MAX_ROW_COUNT:,} rows, and the limit is"
+                f" {MAX_ORDER_COUNT:,} orders. Split it into parts."
+            )
+        if value_count > MAX_VALUE_COUNT:
+            raise PayloadTooLargeError(
+                f"This file has over {MAX_VALUE_COUNT:,} filled cells. Split it into parts."
+            )
+    return rows
 
 
 def _find_header(text: str) -> tuple[str, Row]:
@@ -63,7 +83,9 @@ def _find_header(text: str) -> tuple[str, Row]:
     candidates = [
         (delimiter, row)
         for delimiter in DELIMITERS
-        for row in islice(_read_rows(text, delimiter, is_strict=False), MAX_HEADER_ROW)
+        for row in islice(
+            _clean_rows(_read_raw_rows(text, delimiter, is_strict=False)), MAX_HEADER_ROW
+        )
     ]
     if not candidates:
         raise InvalidCsvError("This file is empty.")
@@ -80,27 +102,31 @@ def _score_header(row: Row) -> tuple[int, int]:
     return (known_count if known_count > 1 else 0, sum(map(bool, cells)))
 
 
-def _read_rows(text: str, delimiter: str, *, is_strict: bool) -> Iterator[Row]:
-    """Yield the rows that have a value, without their trailing empty cells."""
+def _read_raw_rows(text: str, delimiter: str, *, is_strict: bool) -> Iterator[Row]:
     reader = csv.reader(
         io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True, strict=is_strict
     )
     row_number = 0
     try:
         for row_number, record in enumerate(reader, start=1):
-            if not any(record):
-                continue
-            cells = [_clean_cell(cell) if cell else "" for cell in record]
-            while cells and not cells[-1]:
-                cells.pop()
-            if cells:
-                yield Row(row_number, cells)
+            if "".join(record).strip():
+                yield Row(row_number, record)
     except csv.Error as error:
         if is_strict:
             raise InvalidCsvError(
                 f"Row {row_number + 1} has a misplaced or unclosed quotation mark, or a very long"
                 " cell. Fix that row and save the file again."
             ) from error
+
+
+def _clean_rows(raw_rows: Iterable[Row]) -> Iterator[Row]:
+    """Yield the rows that have a value, without their trailing empty cells."""
+    for row in raw_rows:
+        cells = [_clean_cell(cell) if cell else "" for cell in row.cells]
+        while cells and not cells[-1]:
+            cells.pop()
+        if cells:
+            yield Row(row.number, cells)
 
 
 def _clean_cell(cell: str) -> str:
