@@ -24,6 +24,7 @@ def test_shopify_id_keeps_all_64_bits():
     [
         ("Cash on Delivery (COD)", Decimal("840.50")),
         ("cash_on_delivery", Decimal("840.50")),
+        ("Collect on Delivery", Decimal("840.50")),
         ("Pago contra entrega", Decimal("840.50")),
         ("Bank Deposit", None),
         ("Cashfree Payments", None),
@@ -88,6 +89,10 @@ def test_woocommerce_local_pickup_is_skipped(method):
     order = parse_woocommerce(shipping_lines=[{"method_id": method}])
 
     assert order.parsed.skip_reason == "local_pickup"
+
+
+def test_woocommerce_order_that_is_ready_for_pickup_is_skipped():
+    assert parse_woocommerce(status="ready-for-pickup").parsed.skip_reason == "local_pickup"
 
 
 def test_woocommerce_status_of_a_plugin_needs_review():

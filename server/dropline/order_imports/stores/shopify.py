@@ -22,8 +22,8 @@ from dropline.order_imports.stores.payloads import (
 
 # A manual gateway has no id, only a name in the shop's language.
 CASH_GATEWAY = re.compile(
-    r"\bcod\b|(cash|pay|payment).on.delivery|contra.?(entrega|reembolso)|na.entrega|nachnahme"
-    r"|[aà].la.livraison",
+    r"\bcod\b|(cash|collect|pay|payment).on.delivery|contra.?(entrega|reembolso)|na.entrega"
+    r"|nachnahme|[aà].la.livraison",
     re.IGNORECASE,
 )
 

@@ -32,6 +32,7 @@ SKIP_REASONS_BY_STATUS = {
     "draft": SkipReason.UNPAID,
     "auto-draft": SkipReason.UNPAID,
     "checkout-draft": SkipReason.UNPAID,
+    "ready-for-pickup": SkipReason.LOCAL_PICKUP,
     "completed": SkipReason.FINISHED,
     "cancelled": SkipReason.CANCELLED,
     "refunded": SkipReason.CANCELLED,
