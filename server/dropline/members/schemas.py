@@ -3,12 +3,21 @@ from typing import Annotated
 from uuid import UUID
 
 from pydantic import AfterValidator, EmailStr, StringConstraints
+from pydantic_core import PydanticCustomError
 
 from dropline.core.pagination import Page
 from dropline.core.schemas import RequestSchema, Schema, limit_text
 from dropline.members.models import MemberStatus, Role
 
-Email = Annotated[EmailStr, AfterValidator(str.lower)]
+
+def _normalize_email(email: str) -> str:
+    # Mail to any other local part needs SMTPUTF8 on every server of its route.
+    if not email.rpartition("@")[0].isascii():
+        raise PydanticCustomError("invalid_email", "The part before @ must be ASCII")
+    return email.lower()
+
+
+Email = Annotated[EmailStr, AfterValidator(_normalize_email)]
 MemberName = Annotated[str, limit_text(80)]
 Password = Annotated[str, StringConstraints(min_length=1, max_length=200)]
 NewPassword = Annotated[str, StringConstraints(min_length=8, max_length=200)]

@@ -40,6 +40,7 @@ async def test_unverified_signup_creates_no_partner(accounts, runtime):
     ("field", "value"),
     [
         ("email", "not-an-address"),
+        ("email", "josé@example.com"),
         ("password", "7-chars"),
         ("businessName", "  "),
         ("businessType", "bank"),

@@ -11,6 +11,14 @@ from dropline.notifications.service import Alert
 from tests.support.database import count_rows
 
 
+class RefusingHandler:
+    def __init__(self, reply):
+        self.reply = reply
+
+    async def handle_RCPT(self, *_):  # noqa: N802
+        return self.reply
+
+
 @pytest.fixture
 def smtp_socket(runtime, monkeypatch):
     """A bound socket, which refuses connections until a server listens on it."""
@@ -24,8 +32,8 @@ def smtp_socket(runtime, monkeypatch):
 async def start_smtp_server(smtp_socket):
     servers = []
 
-    async def start():
-        catcher = MailCatcher()
+    async def start(catcher=None):
+        catcher = catcher or MailCatcher()
         loop = asyncio.get_running_loop()
         servers.append(
             await loop.create_server(lambda: SMTP(catcher, hostname="localhost"), sock=smtp_socket)
@@ -37,10 +45,10 @@ async def start_smtp_server(smtp_socket):
         server.close()
 
 
-async def queue_alert_mail(runtime, subject="Café closed"):
+async def queue_alert_mail(runtime, subject="Café closed", to="owner@example.com"):
     context = {"alert": Alert(AlertKind.NO_COURIER, "Title", "Señal"), "business_name": "Shop"}
     async with runtime.begin() as uow:
-        queue_mail(uow, to="owner@example.com", subject=subject, template="alert", context=context)
+        queue_mail(uow, to=to, subject=subject, template="alert", context=context)
 
 
 async def test_mail_arrives_with_a_text_and_an_html_part(runtime, start_smtp_server, run_job):
@@ -73,3 +81,27 @@ async def test_mail_survives_an_smtp_outage(runtime, clock, start_smtp_server, r
     await run_job(SEND_MAIL_JOB)
 
     assert (len(catcher.messages), await count_rows(runtime, OutgoingMail)) == (1, 0)
+
+
+async def test_non_ascii_domain_is_sent_in_its_idna_form(runtime, start_smtp_server, run_job):
+    catcher = await start_smtp_server()
+    await queue_alert_mail(runtime, to="owner@bäckerei.example.com")
+
+    await run_job(SEND_MAIL_JOB)
+
+    assert catcher.messages[0].to == "owner@xn--bckerei-5wa.example.com"
+
+
+@pytest.mark.parametrize(
+    ("reply", "expected_count"),
+    [("550 5.1.1 User unknown", 0), ("554 5.7.1 Relay denied", 1), ("450 4.2.0 Greylisted", 1)],
+)
+async def test_refused_mail_is_dropped_only_for_a_bad_address(
+    runtime, start_smtp_server, run_job, reply, expected_count
+):
+    await start_smtp_server(RefusingHandler(reply))
+    await queue_alert_mail(runtime)
+
+    await run_job(SEND_MAIL_JOB)
+
+    assert await count_rows(runtime, OutgoingMail) == expected_count
