@@ -48,7 +48,10 @@ class RequirePermission:
         authenticate = authenticate_api_key if is_api_key(token) else authenticate_member
         caller = await authenticate(uow, token)
         if self.permission not in caller.permissions:
-            raise ForbiddenError(f"This route requires the permission {self.permission}")
+            holder = "an API key" if caller.api_key_id else "the member's role"
+            raise ForbiddenError(
+                f"This route requires the permission {self.permission}, which {holder} lacks"
+            )
         return caller
 
 

@@ -81,7 +81,7 @@ def get_next_action(delivery: Delivery, allowed: list[DeliveryAction]) -> Delive
 
 def check_action(delivery: Delivery, caller: Caller, action: DeliveryAction) -> None:
     if action not in get_allowed_actions(delivery, caller):
-        raise create_transition_error(delivery, f"Action {action}")
+        raise _create_transition_error(delivery, caller, f"Action {action}")
 
 
 def check_status_change(delivery: Delivery, caller: Caller, status: DeliveryStatus) -> None:
@@ -92,12 +92,16 @@ def check_status_change(delivery: Delivery, caller: Caller, status: DeliveryStat
     )
     is_allowed = ACTIONS_BY_NEW_STATUS.get(status) in get_allowed_actions(delivery, caller)
     if not (is_allowed or is_sandbox_assignment):
-        raise create_transition_error(delivery, f"Status {status}")
+        raise _create_transition_error(delivery, caller, f"Status {status}")
 
 
-def create_transition_error(delivery: Delivery, subject: str) -> InvalidTransitionError:
+def _create_transition_error(
+    delivery: Delivery, caller: Caller, subject: str
+) -> InvalidTransitionError:
+    allowed_actions = ", ".join(get_allowed_actions(delivery, caller)) or "none"
     return InvalidTransitionError(
         f"{subject} is not allowed for a delivery with status {delivery.status}, "
-        f"mode {delivery.mode} and fulfilledBy {delivery.fulfilled_by}",
+        f"mode {delivery.mode} and fulfilledBy {delivery.fulfilled_by}. "
+        f"allowedActions: {allowed_actions}",
         extensions={"currentStatus": delivery.status},
     )

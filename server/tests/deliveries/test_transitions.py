@@ -118,3 +118,11 @@ async def test_failure_alerts_the_other_dispatchers(business):
 
     assert [item["kind"] for item in owner_inbox["items"]] == ["delivery_failed"]
     assert actor_inbox["items"] == []
+
+
+async def test_refused_move_names_the_allowed_actions(business):
+    delivery = await business.create_delivery("in_transit")
+
+    response = await business.post_status(delivery, "cancelled")
+
+    assert "allowedActions: deliver, fail" in response.json()["detail"]
