@@ -88,3 +88,18 @@ test('failing', async ({ page, business, openApp, network, capture }) => {
   await getButton(page, 'Try again').waitFor();
   await capture('failed');
 });
+
+test('long names and a large amount', async ({ page, business, openApp, capture }) => {
+  await createDeliveryInTransit(business, {
+    reference: 'SHOP-2027-000184-EXPRESS',
+    customerName: 'María de los Ángeles Fernández Etcheverry',
+    codAmount: '1250000.50',
+  });
+  await openApp(business);
+  await page.getByRole('button', { name: /^SHOP-2027/ }).waitFor();
+  await capture('long-names-card');
+
+  await page.getByRole('button', { name: /^SHOP-2027/ }).click();
+  await page.getByRole('list', { name: 'Timeline' }).waitFor();
+  await capture('long-names');
+});

@@ -1,5 +1,15 @@
+import { execFileSync } from 'node:child_process';
+
+import { SERVER_ROOT } from '../../dev/settings';
 import { createPortalRider } from '../e2e/support/portal';
 import { advanceDelivery, API_URL, createDelivery, test } from './support';
+
+const HOUR_MS = 3_600_000;
+
+// The server answers 503 only while its database is down, so the scene renders that template itself.
+const RENDER_ERROR_PAGE_SCRIPT = `
+from dropline.core.mobile_pages import render_mobile_page
+print(render_mobile_page("tracking/unavailable.html", {"status_code": 503}).body.decode())`;
 
 test('progress', async ({ page, business, network, capture }) => {
   const rider = await createPortalRider(business);
@@ -30,7 +40,7 @@ test('progress', async ({ page, business, network, capture }) => {
 });
 
 test('other states', async ({ page, business, capture }) => {
-  const scheduledAt = new Date(Date.now() + 26 * 3600_000).toISOString();
+  const scheduledAt = new Date(Date.now() + 26 * HOUR_MS).toISOString();
   const scheduled = await createDelivery(business, { scheduledAt, reference: 'WC-2027-000727' });
   await page.goto(scheduled.trackingUrl);
   await capture('scheduled');
@@ -48,4 +58,23 @@ test('other states', async ({ page, business, capture }) => {
 
   await page.goto(`${API_URL}/track/unknown`);
   await capture('not-found');
+});
+
+test('expired link', async ({ page, openDemo, capture }) => {
+  const { api } = await openDemo();
+  const lastDate = new Date(Date.now() - 72 * HOUR_MS).toISOString().slice(0, 10);
+  const { items } = await api.get(`/deliveries?statusGroup=completed&to=${lastDate}&limit=1`);
+  await page.goto(items[0].trackingUrl);
+  await page.getByText('This link has expired').waitFor();
+  await capture('expired');
+});
+
+test('server error', async ({ page, capture }) => {
+  const url = `${API_URL}/track/any`;
+  const body = execFileSync('poetry', ['run', 'python', '-c', RENDER_ERROR_PAGE_SCRIPT], {
+    cwd: SERVER_ROOT,
+  });
+  await page.route(url, route => route.fulfill({ status: 503, contentType: 'text/html', body }));
+  await page.goto(url);
+  await capture('error');
 });
