@@ -5,19 +5,19 @@ import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated'
 import { AppText, Touchable } from '../components/shared';
 import { useTabBarOffset } from '../hooks/useBottomInset';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { useTabBarStore } from '../store/tabBar.store';
 import { colors, radii, shadows, sizes, spacing, springConfig, tones } from '../theme';
 import { TabBarBackdrop } from './TabBarBackdrop';
 
 const BAR_PADDING = 5;
-const NARROW_WINDOW_WIDTH = 360;
 
 export function FloatingTabBar({ state, descriptors, navigation }: BottomTabBarProps) {
   const { width: windowWidth } = useWindowDimensions();
   const bottom = useTabBarOffset();
   const isKeyboardVisible = useIsKeyboardVisible();
   const isHidden = useTabBarStore(tabBar => tabBar.isHidden);
-  const margin = windowWidth < NARROW_WINDOW_WIDTH ? spacing.xs : spacing.md;
+  const margin = useIsNarrowWindow() ? spacing.xs : spacing.md;
   const tabWidth = (windowWidth - 2 * (margin + BAR_PADDING)) / state.routes.length;
   const indicatorOffset = state.index * tabWidth;
   const indicatorStyle = useAnimatedStyle(() => ({

@@ -56,11 +56,13 @@ const styles = StyleSheet.create({
     borderRadius: radii.input,
     backgroundColor: tones.neutral.background,
   },
+  // A segment starts from its label's width, so that a long label keeps its padding at 320 points.
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
-    paddingHorizontal: 2,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.input - spacing.xs,
   },
   selectedSegment: { backgroundColor: colors.surface, boxShadow: shadows.control },

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import type { DeliveryResponse } from '../../../services/api/generated/endpoints.schemas';
 import { ActionFooter, Button, Row } from '../../shared';
 import {
@@ -19,6 +20,9 @@ interface DeliveryActionFooterProps {
 }
 
 export function DeliveryActionFooter({ delivery, isSaving, onAction }: DeliveryActionFooterProps) {
+  // At 320 points, two large buttons wrap onto two rows and cover a quarter of the screen.
+  const isNarrow = useIsNarrowWindow();
+  const buttonSize = isNarrow ? 'small' : 'large';
   const nextAction = getNextAction(delivery);
   const secondaryAction = SECONDARY_ACTIONS.find(action =>
     delivery.allowedActions.includes(action),
@@ -34,6 +38,7 @@ export function DeliveryActionFooter({ delivery, isSaving, onAction }: DeliveryA
           <Button
             label={getActionLabel(secondaryAction, delivery)}
             variant="secondary"
+            size={buttonSize}
             isDisabled={isSaving}
             requiresNetwork
             onPress={() => onAction(secondaryAction)}
@@ -43,7 +48,8 @@ export function DeliveryActionFooter({ delivery, isSaving, onAction }: DeliveryA
         {nextAction && (
           <Button
             label={getActionLabel(nextAction, delivery)}
-            icon={ACTION_APPEARANCES[nextAction].icon}
+            icon={isNarrow ? undefined : ACTION_APPEARANCES[nextAction].icon}
+            size={buttonSize}
             isLoading={isSaving}
             requiresNetwork
             onPress={() => onAction(nextAction)}
