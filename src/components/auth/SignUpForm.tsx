@@ -17,6 +17,7 @@ import { getDeviceTimeZone } from '../../utils/timeZones';
 import { emailSchema } from '../../utils/validation';
 import { EmailField, FormScreen, PasswordField, SelectField, TextField } from '../shared';
 import { businessNameSchema, NEW_PASSWORD_HINT, newPasswordSchema } from './authSchemas';
+import { BrandBackdrop } from './BrandBackdrop';
 
 interface SignUpFormProps {
   regions: RegionList;
@@ -70,6 +71,7 @@ export function SignUpForm({ regions: { countries, currencies } }: SignUpFormPro
 
   return (
     <FormScreen
+      backdrop={<BrandBackdrop />}
       title={SIGN_UP_TITLE}
       control={control}
       submitLabel="Create account"

@@ -2,18 +2,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing } from '../../theme';
 import { QueryFallback, type QueryState } from './QueryView';
-import { ScrollScreen } from './Screen';
+import { ScrollScreen, type ScreenProps } from './Screen';
 import { Skeleton } from './Skeleton';
 import { TopBar } from './TopBar';
 
-interface FormFallbackProps {
+interface FormFallbackProps extends Pick<ScreenProps, 'backdrop'> {
   title: string;
   query: QueryState<unknown>;
   fieldCount: number;
 }
 
 /** Stands in for a FormScreen until the query that the form needs has data. */
-export function FormFallback({ title, query, fieldCount }: FormFallbackProps) {
+export function FormFallback({ title, query, fieldCount, backdrop }: FormFallbackProps) {
   const skeleton = Array.from({ length: fieldCount }, (_, index) => (
     <View key={index} style={styles.field}>
       <Skeleton width={96} height={14} />
@@ -21,7 +21,7 @@ export function FormFallback({ title, query, fieldCount }: FormFallbackProps) {
     </View>
   ));
   return (
-    <ScrollScreen header={<TopBar title={title} />}>
+    <ScrollScreen backdrop={backdrop} header={<TopBar title={title} />}>
       <QueryFallback query={query} skeleton={skeleton} />
     </ScrollScreen>
   );

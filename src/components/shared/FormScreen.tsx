@@ -7,10 +7,13 @@ import { ConfirmSheet } from './ConfirmSheet';
 import type { FormControl } from './fields/field.types';
 import { FormError } from './fields/FormError';
 import { OfflineBanner } from './OfflineBanner';
-import { ScrollScreen } from './Screen';
+import { ScrollScreen, type ScreenProps } from './Screen';
 import { TopBar } from './TopBar';
 
-interface FormScreenProps<Values extends FieldValues, Output> {
+interface FormScreenProps<Values extends FieldValues, Output> extends Pick<
+  ScreenProps,
+  'backdrop'
+> {
   title: string;
   control: FormControl<Values, Output>;
   submitLabel: string;
@@ -30,6 +33,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   children,
   actions,
   summary,
+  backdrop,
 }: FormScreenProps<Values, Output>) {
   const navigation = useNavigation();
   const { isDirty, isSubmitting } = useFormState({ control });
@@ -46,6 +50,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   return (
     <ScrollScreen
       gap="lg"
+      backdrop={backdrop}
       header={<TopBar title={title} actions={actions} />}
       footer={
         <>

@@ -9,6 +9,7 @@ import {
   NEW_PASSWORD_HINT,
   newPasswordSchema,
 } from '../../components/auth/authSchemas';
+import { BrandBackdrop } from '../../components/auth/BrandBackdrop';
 import {
   AppText,
   CodeField,
@@ -45,6 +46,7 @@ export function AcceptInvitationScreen() {
 
   return (
     <FormScreen
+      backdrop={<BrandBackdrop />}
       title="Join a team"
       control={form.control}
       submitLabel="Join team"

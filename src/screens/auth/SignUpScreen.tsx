@@ -1,3 +1,4 @@
+import { BrandBackdrop } from '../../components/auth/BrandBackdrop';
 import { SIGN_UP_TITLE, SignUpForm } from '../../components/auth/SignUpForm';
 import { FormFallback } from '../../components/shared';
 import { useRegionsQuery } from '../../hooks/useRegions';
@@ -7,6 +8,6 @@ export function SignUpScreen() {
   return query.data ? (
     <SignUpForm regions={query.data} />
   ) : (
-    <FormFallback title={SIGN_UP_TITLE} query={query} fieldCount={6} />
+    <FormFallback backdrop={<BrandBackdrop />} title={SIGN_UP_TITLE} query={query} fieldCount={6} />
   );
 }
