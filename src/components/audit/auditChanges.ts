@@ -10,6 +10,7 @@ import {
   SIZE_LABELS,
 } from '../../utils/deliveryLabels';
 import { formatMoney } from '../../utils/money';
+import { formatPhone } from '../../utils/phone';
 import { formatQuantity } from '../../utils/text';
 import { formatDate, formatLocalDate, formatTime } from '../../utils/time';
 import { formatTimeZone } from '../../utils/timeZones';
@@ -44,7 +45,9 @@ const FIELDS: Partial<Record<string, { label: string; format?: Formatter }>> = {
   label: { label: 'Name' },
   status: { label: 'Status', format: formatIdentifier },
   customerName: { label: 'Customer' },
-  customerPhone: { label: 'Customer phone' },
+  customerPhone: { label: 'Customer phone', format: formatPhone },
+  phone: { label: 'Phone', format: formatPhone },
+  contactPhone: { label: 'Contact phone', format: formatPhone },
   pickupLabel: { label: 'Pickup' },
   dropAddress: { label: 'Drop-off' },
   address: { label: 'Address' },

@@ -7,6 +7,7 @@ import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useCustomersQuery } from '../../hooks/useDeliveryForm';
 import type { CustomerResponse } from '../../services/api/generated/endpoints.schemas';
 import { colors, spacing } from '../../theme';
+import { formatPhone } from '../../utils/phone';
 import { AppText, ListRow, PhoneField, RowGroup, TextField } from '../shared';
 import type { DeliveryFormHandle } from './formValues';
 
@@ -20,7 +21,7 @@ export function CustomerFields({ form }: { form: DeliveryFormHandle }) {
 
   const applyCustomer = (customer: CustomerResponse) => {
     const { dropAddress: address, dropLat: lat, dropLng: lng } = customer;
-    form.setValue('customerPhone', customer.customerPhone, SET_OPTIONS);
+    form.setValue('customerPhone', formatPhone(customer.customerPhone), SET_OPTIONS);
     form.setValue('customerName', customer.customerName, SET_OPTIONS);
     form.setValue('dropOff', { address, lat, lng }, SET_OPTIONS);
     setTypedPhone('');
@@ -45,7 +46,7 @@ export function CustomerFields({ form }: { form: DeliveryFormHandle }) {
                 key={`${customer.customerPhone} ${customer.dropAddress}`}
                 icon={History}
                 title={customer.customerName}
-                subtitle={`${customer.dropAddress}\n${customer.customerPhone}`}
+                subtitle={`${customer.dropAddress}\n${formatPhone(customer.customerPhone)}`}
                 trailing={
                   <AppText variant="bodyStrong" color={colors.link}>
                     Use

@@ -11,6 +11,7 @@ import {
   type OrderImportResponse,
 } from '../../services/api/generated/endpoints.schemas';
 import type { ServerErrorOptions } from '../../utils/formErrors';
+import { formatPhone } from '../../utils/phone';
 import {
   createRequiredTextSchema,
   createTextSchema,
@@ -76,7 +77,7 @@ export function getDeliveryValues(delivery: DeliveryResponse): DeliveryFormValue
   return {
     locationId: delivery.locationId,
     dropOff: { address: delivery.dropAddress, lat: delivery.dropLat, lng: delivery.dropLng },
-    customerPhone: delivery.customerPhone,
+    customerPhone: formatPhone(delivery.customerPhone),
     customerName: delivery.customerName,
     size: delivery.size,
     codAmount: delivery.codAmount ?? '',
@@ -102,7 +103,7 @@ export function getOrderValues(order: OrderImportResponse): DeliveryFormValues {
       lat: draft.dropLat ?? undefined,
       lng: draft.dropLng ?? undefined,
     },
-    customerPhone: draft.customerPhone,
+    customerPhone: formatPhone(draft.customerPhone),
     customerName: draft.customerName,
     size: draft.size ?? 'S',
     codAmount: isForeignAmount ? '' : (draft.codAmount ?? ''),

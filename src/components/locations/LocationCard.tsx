@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { LocationResponse } from '../../services/api/generated/endpoints.schemas';
 import { colors, spacing } from '../../theme';
+import { formatPhone } from '../../utils/phone';
 import { AppText, Card, Row } from '../shared';
 import { LocationMap } from './LocationMap';
 
@@ -24,7 +25,7 @@ export function LocationCard({ location, onPress }: LocationCardProps) {
             {location.address}
           </AppText>
           <AppText variant="caption" isMuted>
-            {location.contactPhone}
+            {formatPhone(location.contactPhone)}
           </AppText>
         </View>
         {onPress && <ChevronRight size={18} color={colors.textMuted} />}

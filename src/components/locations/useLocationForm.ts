@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { LocationCreate } from '../../services/api/generated/endpoints.schemas';
+import { formatPhone } from '../../utils/phone';
 import { createRequiredTextSchema, phoneSchema } from '../../utils/validation';
 
 const locationSchema = z
@@ -22,7 +23,7 @@ export function useLocationForm(location?: LocationCreate) {
     defaultValues: {
       label: location?.label ?? '',
       address: location && { address: location.address, lat: location.lat, lng: location.lng },
-      contactPhone: location?.contactPhone ?? '',
+      contactPhone: formatPhone(location?.contactPhone ?? ''),
     },
   });
 }

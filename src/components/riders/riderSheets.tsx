@@ -8,6 +8,7 @@ import { useDeleteRiderMutation, useRevokePortalLinkMutation } from '../../hooks
 import { useAppNavigation } from '../../navigation/hooks';
 import type { RiderResponse } from '../../services/api/generated/endpoints.schemas';
 import { callPhone } from '../../utils/links';
+import { formatPhone } from '../../utils/phone';
 import { getFirstName } from '../../utils/text';
 import { showToast } from '../../utils/toast';
 import { ConfirmSheet, MenuSheet, type MenuItem } from '../shared';
@@ -26,7 +27,12 @@ interface RiderMenuSheetProps extends RiderSheetProps {
 export function RiderMenuSheet({ rider, onOpenSheet, onClose }: RiderMenuSheetProps) {
   const navigation = useAppNavigation();
   const items: MenuItem[] = [
-    { title: 'Call', subtitle: rider.phone, icon: Phone, onPress: () => callPhone(rider.phone) },
+    {
+      title: 'Call',
+      subtitle: formatPhone(rider.phone),
+      icon: Phone,
+      onPress: () => callPhone(rider.phone),
+    },
     {
       title: rider.hasPortalLink ? 'Share a new rider link' : 'Share rider link',
       subtitle: 'For shifts, status updates and live position',

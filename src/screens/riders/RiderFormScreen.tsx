@@ -7,6 +7,7 @@ import { FormScreen, PhoneField, RowGroup, SwitchField, TextField } from '../../
 import { useSaveRiderMutation } from '../../hooks/useRiders';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useAppNavigation, useRouteParams } from '../../navigation/hooks';
+import { formatPhone } from '../../utils/phone';
 import { showToast } from '../../utils/toast';
 import { createRequiredTextSchema, phoneSchema } from '../../utils/validation';
 
@@ -24,7 +25,7 @@ export function RiderFormScreen() {
     resolver: zodResolver(riderSchema),
     defaultValues: {
       name: rider?.name ?? '',
-      phone: rider?.phone ?? '',
+      phone: formatPhone(rider?.phone ?? ''),
       active: rider?.active ?? true,
     },
   });

@@ -2,6 +2,7 @@ import Phone from 'lucide-react-native/icons/phone';
 
 import { useRidersQuery } from '../../../hooks/useRiders';
 import { callPhone } from '../../../utils/links';
+import { formatPhone } from '../../../utils/phone';
 import { getFirstName } from '../../../utils/text';
 import { ListRow, RowGroup } from '../../shared';
 
@@ -15,7 +16,7 @@ export function CallRiderRow({ riderId }: { riderId: string }) {
       <ListRow
         icon={Phone}
         title={`Call ${getFirstName(rider.name)}`}
-        subtitle={rider.phone}
+        subtitle={formatPhone(rider.phone)}
         onPress={() => callPhone(rider.phone)}
       />
     </RowGroup>

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useSession } from '../../../hooks/useSession';
 import type { CsvRowPreview } from '../../../services/api/generated/endpoints.schemas';
 import { formatMoney } from '../../../utils/money';
+import { formatPhone } from '../../../utils/phone';
 import { joinParts } from '../../../utils/text';
 import { formatShortDateTime } from '../../../utils/time';
 import { ReferenceBadge } from '../../deliveries/ReferenceBadge';
@@ -19,7 +20,7 @@ export function CsvRowCard({ row }: { row: CsvRowPreview }) {
     row.result === 'skipped' && row.skipReason && SKIP_REASON_LABELS[row.skipReason];
   const hasOwnCurrency = (draft.codCurrency ?? partner.currency) === partner.currency;
   const details = joinParts(
-    draft.customerPhone,
+    formatPhone(draft.customerPhone),
     hasOwnCurrency && draft.codAmount && `Cash ${formatMoney(draft.codAmount, partner.currency)}`,
     draft.scheduledAt && formatShortDateTime(draft.scheduledAt, partner.timeZone),
   );
