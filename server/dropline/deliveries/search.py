@@ -59,10 +59,10 @@ def _match_term(term: str) -> ColumnElement[bool]:
     """Give the index only the end of `term`, since its start, a country code or the prefix of a
     reference, occurs in nearly every row.
     """
-    return and_(
-        Delivery.search_text.contains(term[-INDEXED_SUFFIX_LENGTH:], autoescape=True),
-        func.strpos(Delivery.search_text, term) > 0,
-    )
+    has_suffix = Delivery.search_text.contains(term[-INDEXED_SUFFIX_LENGTH:], autoescape=True)
+    if len(term) <= INDEXED_SUFFIX_LENGTH:
+        return has_suffix
+    return and_(has_suffix, func.strpos(Delivery.search_text, term) > 0)
 
 
 def _extract_phone_digits(text: str) -> str:
