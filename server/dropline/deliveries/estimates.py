@@ -8,13 +8,12 @@ from dropline.core.geometry import Point, compute_distance_km
 from dropline.core.regions import REGIONS
 from dropline.core.schemas import CENT
 from dropline.deliveries.errors import OutOfRangeError
-from dropline.deliveries.models import BEFORE_PICKUP_STATUSES, Delivery, ParcelSize
+from dropline.deliveries.models import ParcelSize
 
 MAX_DISTANCE_KM = 30
 ROAD_FACTOR = 1.3
 SPEED_KM_PER_HOUR = 20
 HANDLING_TIME = timedelta(minutes=15)
-MAX_LIVE_POSITION_AGE = timedelta(minutes=10)
 # Tolerates a client's clock skew and the time spent in a form.
 SCHEDULE_GRACE = timedelta(minutes=5)
 MAX_SCHEDULE_LEAD = timedelta(days=365)
@@ -61,20 +60,3 @@ def compute_fee(currency: str, distance_km: float, size: ParcelSize) -> Decimal:
     rates = REGIONS.currencies[currency]
     fee = rates.base_fee + rates.fee_per_km * Decimal(str(distance_km)) + rates.size_fees[size]
     return fee.quantize(CENT, ROUND_HALF_UP)
-
-
-def compute_live_eta(
-    delivery: Delivery, position: Point, seen_at: datetime, now: datetime
-) -> datetime | None:
-    """Estimate from the time of the position, so that only a new position changes the result."""
-    if now - seen_at > MAX_LIVE_POSITION_AGE:
-        return None
-    if delivery.status not in BEFORE_PICKUP_STATUSES:
-        return seen_at + compute_travel_time(compute_distance_km(position, delivery.drop_off))
-    arrives_at_pickup = seen_at + compute_travel_time(
-        compute_distance_km(position, delivery.pickup)
-    )
-    return max(
-        arrives_at_pickup + compute_travel_time(delivery.distance_km),
-        delivery.eta_at,
-    )

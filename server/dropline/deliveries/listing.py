@@ -2,63 +2,30 @@
 
 from datetime import datetime
 
-from sqlalchemy import Select, and_, bindparam, select
-from sqlalchemy.orm import contains_eager, load_only
+from sqlalchemy import Select, select
 
 from dropline.auth.caller import Caller
-from dropline.core.errors import InvalidInputError
-from dropline.core.local_days import get_day_end, get_day_start
+from dropline.core.local_days import match_local_days
 from dropline.core.pagination import fetch_page
 from dropline.core.runtime import UnitOfWork
 from dropline.deliveries.models import (
     IS_ACTIVE,
-    IS_ACTIVE_AND_LIVE,
     IS_DELIVERED,
     IS_FAILED_OR_CANCELLED,
     Delivery,
     PartnerCounter,
 )
-from dropline.deliveries.presentation import get_courier_position, to_delivery_response
+from dropline.deliveries.positions import read_poll_state
+from dropline.deliveries.presentation import to_delivery_response
 from dropline.deliveries.requests import DeliveryListQuery, StatusGroup
-from dropline.deliveries.schemas import CourierPosition, DeliveryPage
+from dropline.deliveries.schemas import DeliveryPage
 from dropline.deliveries.search import match_search
-from dropline.riders.models import Rider
 
 STATUS_GROUP_CONDITIONS = {
     StatusGroup.ACTIVE: IS_ACTIVE,
     StatusGroup.COMPLETED: IS_DELIVERED,
     StatusGroup.FAILED_CANCELLED: IS_FAILED_OR_CANCELLED,
 }
-# An unchanged poll reads only the last change time and the assignees of active deliveries.
-SELECT_POLL_STATE = (
-    select(PartnerCounter.last_change_at, Delivery)
-    .outerjoin_from(
-        PartnerCounter,
-        Delivery,
-        and_(
-            Delivery.partner_id == bindparam("partner_id"),
-            IS_ACTIVE_AND_LIVE,
-            Delivery.assignee_id.is_not(None),
-        ),
-    )
-    .outerjoin(Delivery.assignee)
-    .where(PartnerCounter.partner_id == bindparam("partner_id"))
-    .options(
-        load_only(
-            Delivery.is_test,
-            Delivery.status,
-            Delivery.pickup_lat,
-            Delivery.pickup_lng,
-            Delivery.drop_lat,
-            Delivery.drop_lng,
-            Delivery.distance_km,
-            Delivery.eta_at,
-        ),
-        contains_eager(Delivery.assignee).load_only(
-            Rider.last_lat, Rider.last_lng, Rider.last_seen_at
-        ),
-    )
-)
 
 
 async def list_deliveries(
@@ -88,14 +55,14 @@ async def list_deliveries(
 async def _list_changes(
     uow: UnitOfWork, caller: Caller, query: DeliveryListQuery, updated_since: datetime
 ) -> DeliveryPage:
-    last_change_at, positions = await _read_poll_state(uow, caller)
+    last_change_at, positions = await read_poll_state(uow, caller.partner.id)
     deliveries: list[Delivery] = []
     next_cursor = None
     if last_change_at > updated_since:
         changes = _select_in_scope(caller, query).where(Delivery.updated_at > updated_since)
         deliveries, next_cursor = await fetch_page(
             uow.session,
-            changes.execution_options(populate_existing=True),
+            changes,
             query,
             order_by=[Delivery.updated_at],
         )
@@ -114,14 +81,6 @@ async def _get_last_change_time(uow: UnitOfWork, caller: Caller) -> datetime:
     return result.one()
 
 
-async def _read_poll_state(
-    uow: UnitOfWork, caller: Caller
-) -> tuple[datetime, list[CourierPosition]]:
-    rows = (await uow.session.execute(SELECT_POLL_STATE, {"partner_id": caller.partner.id})).all()
-    positions = [get_courier_position(uow, delivery) for _, delivery in rows if delivery]
-    return rows[0].last_change_at, [position for position in positions if position]
-
-
 def _select_in_scope(caller: Caller, query: DeliveryListQuery) -> Select[Delivery]:
     is_test = query.is_test if caller.member else caller.is_test
     return select(Delivery).where(
@@ -132,21 +91,15 @@ def _select_in_scope(caller: Caller, query: DeliveryListQuery) -> Select[Deliver
 def _apply_filters(
     statement: Select[Delivery], query: DeliveryListQuery, time_zone: str
 ) -> Select[Delivery]:
-    if query.from_date and query.to_date and query.from_date > query.to_date:
-        message = f"from {query.from_date} is after to {query.to_date}"
-        raise InvalidInputError.for_field("from", "invalid_range", message)
     if query.status_group:
         statement = statement.where(STATUS_GROUP_CONDITIONS[query.status_group])
     if query.mode:
         statement = statement.where(Delivery.mode == query.mode)
     if query.source:
         statement = statement.where(Delivery.source == query.source)
-    if query.from_date:
-        statement = statement.where(
-            Delivery.created_at >= get_day_start(query.from_date, time_zone)
-        )
-    if query.to_date:
-        statement = statement.where(Delivery.created_at < get_day_end(query.to_date, time_zone))
+    statement = statement.where(
+        match_local_days(Delivery.created_at, query.from_date, query.to_date, time_zone)
+    )
     if query.reference:
         statement = statement.where(Delivery.reference == query.reference)
     if query.q:

@@ -9,12 +9,12 @@ from dropline.core.runtime import UnitOfWork
 from dropline.deliveries import estimates
 from dropline.deliveries.actions import get_allowed_actions, get_next_action
 from dropline.deliveries.models import (
-    ACTIVE_STATUSES,
     BEFORE_PICKUP_STATUSES,
     Delivery,
     FulfilledBy,
 )
-from dropline.deliveries.schemas import CourierPosition, DeliveryData, DeliveryResponse
+from dropline.deliveries.positions import get_courier_position
+from dropline.deliveries.schemas import DeliveryData, DeliveryResponse
 from dropline.partners.models import DeliveryMode
 
 STORED_FIELDS = [name for name in DeliveryData.model_fields if name in Delivery.__table__.columns]
@@ -30,24 +30,6 @@ def to_delivery_response(uow: UnitOfWork, caller: Caller, delivery: Delivery) ->
         **_get_fields(uow, delivery),
         allowed_actions=allowed_actions,
         next_action=get_next_action(delivery, allowed_actions),
-    )
-
-
-def get_courier_position(uow: UnitOfWork, delivery: Delivery) -> CourierPosition | None:
-    """Return the assignee's position, which a partner sees only during an active delivery."""
-    rider = delivery.assignee
-    if delivery.is_test or delivery.status not in ACTIVE_STATUSES:
-        return None
-    if rider is None or rider.position is None or rider.last_seen_at is None:
-        return None
-    return CourierPosition(
-        delivery_id=delivery.id,
-        lat=rider.position.lat,
-        lng=rider.position.lng,
-        seen_at=rider.last_seen_at,
-        live_eta_at=estimates.compute_live_eta(
-            delivery, rider.position, rider.last_seen_at, uow.now()
-        ),
     )
 
 

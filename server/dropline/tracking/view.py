@@ -12,7 +12,7 @@ from babel.numbers import get_currency_symbol
 from dropline.core.geometry import Point
 from dropline.core.runtime import UnitOfWork
 from dropline.deliveries.models import ACTIVE_STATUSES, Delivery, DeliveryStatus
-from dropline.deliveries.presentation import get_courier_position
+from dropline.deliveries.positions import get_courier_position
 from dropline.deliveries.schemas import CourierPosition
 from dropline.tracking.service import TrackedDelivery
 from dropline.tracking.timeline import TimelineStep, build_timeline
