@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useCashBalancesQuery } from '../../hooks/useCash';
 import { useSession } from '../../hooks/useSession';
+import { useAppNavigation } from '../../navigation/hooks';
 import type {
   CashBalance,
   CashBalances,
@@ -11,7 +12,7 @@ import type {
 } from '../../services/api/generated/endpoints.schemas';
 import { spacing } from '../../theme';
 import { formatMoney, isPositiveAmount } from '../../utils/money';
-import { AppText, EmptyState, QueryList } from '../shared';
+import { AppText, Button, EmptyState, QueryList } from '../shared';
 import { BalanceCard } from './BalanceCard';
 import { SettleSheet } from './SettleSheet';
 
@@ -21,6 +22,7 @@ function listBalances({ items, platform }: CashBalances): (RiderCashBalance | Ca
 }
 
 export function BalanceList() {
+  const navigation = useAppNavigation();
   const { partner } = useSession();
   const query = useCashBalancesQuery();
   const [settlingBalance, setSettlingBalance] = useState<RiderCashBalance | null>(null);
@@ -46,8 +48,15 @@ export function BalanceList() {
           <EmptyState
             icon={Banknote}
             title="No cash to settle"
-            message="Add “Cash to collect” to a delivery. Once it’s delivered, the amount shows here under its rider."
-          />
+            message="Add “Cash to collect” to a delivery. Once it’s delivered, the amount shows here."
+          >
+            <Button
+              label="Create delivery"
+              variant="secondary"
+              requiresNetwork
+              onPress={() => navigation.navigate('DeliveryForm')}
+            />
+          </EmptyState>
         }
       />
       {settlingBalance && (

@@ -10,7 +10,16 @@ import type { CashSettlementResponse } from '../../services/api/generated/endpoi
 import { colors, spacing } from '../../theme';
 import { formatQuantity, joinParts } from '../../utils/text';
 import { formatDateTime } from '../../utils/time';
-import { AppText, Avatar, Card, EmptyState, IconCircle, ListRow, QueryList } from '../shared';
+import {
+  AppText,
+  Avatar,
+  Button,
+  Card,
+  EmptyState,
+  IconCircle,
+  ListRow,
+  QueryList,
+} from '../shared';
 import { CashFigures } from './CashFigures';
 
 function SettlementCard({ settlement }: { settlement: CashSettlementResponse }) {
@@ -41,7 +50,7 @@ function SettlementCard({ settlement }: { settlement: CashSettlementResponse }) 
   );
 }
 
-export function SettlementList() {
+export function SettlementList({ onShowBalances }: { onShowBalances: () => void }) {
   const query = useCashSettlementsQuery();
   return (
     <QueryList
@@ -54,7 +63,9 @@ export function SettlementList() {
           icon={HandCoins}
           title="No settlements yet"
           message="When a rider hands in cash, tap Settle under Balances. Each handover is kept here."
-        />
+        >
+          <Button label="See balances" variant="secondary" onPress={onShowBalances} />
+        </EmptyState>
       }
     />
   );

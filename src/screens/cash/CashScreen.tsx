@@ -39,7 +39,11 @@ export function CashScreen() {
           onChange={setSection}
         />
       </View>
-      {section === 'balances' ? <BalanceList /> : <SettlementList />}
+      {section === 'balances' ? (
+        <BalanceList />
+      ) : (
+        <SettlementList onShowBalances={() => setSection('balances')} />
+      )}
     </Screen>
   );
 }
