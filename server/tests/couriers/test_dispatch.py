@@ -28,6 +28,14 @@ async def test_job_goes_to_the_nearest_courier(add_courier, create_job):
     assert (job["status"], job["courierName"]) == ("assigned", "Near")
 
 
+async def test_nearest_courier_gets_a_second_job_before_a_free_one(add_courier, create_job):
+    await add_courier("Near", distance_km=0.7)
+    await add_courier("Free", distance_km=1)
+    await create_job()
+
+    assert (await create_job())["courierName"] == "Near"
+
+
 async def test_courier_at_capacity_is_skipped(add_courier, create_job):
     await add_courier("Near", distance_km=1, capacity=1)
     await add_courier("Far", distance_km=5)

@@ -12,6 +12,7 @@ async def add_rider(runtime, business, name, *, km_away, on_shift=True, position
             name=name,
             phone="099000002",
             on_shift=on_shift,
+            portal_token_hash=f"hash of {name}",
             last_lat=PICKUP["lat"] + km_away / 111.2,
             last_lng=PICKUP["lng"],
             last_seen_at=uow.now() - position_age,
@@ -82,6 +83,30 @@ async def test_ranking_prefers_the_lower_load_at_the_same_distance(runtime, busi
     await business.create_delivery(riderId=str(busy_rider.id))
 
     assert (await get_best_rider(business))["name"] == "Idle"
+
+
+async def test_ranking_prefers_a_free_rider_to_a_slightly_nearer_busy_one(runtime, business):
+    busy_rider = await add_rider(runtime, business, "Busy", km_away=0.7)
+    await add_rider(runtime, business, "Free", km_away=1)
+    await business.create_delivery(riderId=str(busy_rider.id))
+
+    assert (await get_best_rider(business))["name"] == "Free"
+
+
+async def test_ranking_prefers_a_busy_rider_to_a_much_farther_free_one(runtime, business):
+    busy_rider = await add_rider(runtime, business, "Busy", km_away=0)
+    await add_rider(runtime, business, "Free", km_away=4)
+    await business.create_delivery(riderId=str(busy_rider.id))
+
+    assert (await get_best_rider(business))["name"] == "Busy"
+
+
+async def test_ranking_does_not_treat_a_rider_without_a_portal_link_as_off_shift(runtime, business):
+    busy_rider = await add_rider(runtime, business, "Busy", km_away=0)
+    for _ in range(2):
+        await business.create_delivery(riderId=str(busy_rider.id))
+
+    assert (await get_best_rider(business))["name"] == business.rider.name
 
 
 async def test_ranking_ignores_an_old_position(runtime, business):

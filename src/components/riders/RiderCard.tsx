@@ -18,6 +18,9 @@ function getShiftState(rider: RiderResponse): { label: string; tone: Tone } {
   if (!rider.active) {
     return { label: 'Inactive', tone: 'warning' };
   }
+  if (!rider.hasPortalLink && !rider.onShift) {
+    return { label: 'Active', tone: 'neutral' };
+  }
   return rider.onShift
     ? { label: 'On shift', tone: 'success' }
     : { label: 'Off shift', tone: 'neutral' };

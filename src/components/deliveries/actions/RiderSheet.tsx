@@ -30,13 +30,23 @@ interface RiderSheetProps extends BulkSheetProps {
   onHandOff?: () => void;
 }
 
-function describeRider({ activeDeliveryCount, distanceKm, onShift }: RankedRiderResponse): string {
+/** A shift starts in the portal, so a rider without a portal link is neither on nor off shift. */
+function isOffShift({ hasPortalLink, onShift }: RankedRiderResponse): boolean {
+  return hasPortalLink && !onShift;
+}
+
+function describeDistance(distanceKm: number): string {
+  return distanceKm === 0 ? 'At the pickup' : `${formatDistance(distanceKm)} from pickup`;
+}
+
+function describeRider(rider: RankedRiderResponse): string {
+  const { activeDeliveryCount, distanceKm } = rider;
   return joinParts(
     activeDeliveryCount === 0
       ? 'Free'
       : formatQuantity(activeDeliveryCount, 'delivery', 'deliveries'),
-    distanceKm !== null && `${formatDistance(distanceKm)} from pickup`,
-    !onShift && 'Off shift',
+    distanceKm !== null && describeDistance(distanceKm),
+    isOffShift(rider) && 'Off shift',
   );
 }
 
@@ -63,7 +73,7 @@ export function RiderSheet({
     riders: RankedRiderResponse[],
   ) => {
     const isCurrent = deliveries.every(delivery => delivery.riderId === rider.id);
-    const isBest = index === 0 && riders.length > 1 && rider.onShift;
+    const isBest = index === 0 && riders.length > 1 && !isOffShift(rider);
     const chip = isCurrent ? (
       <Chip label="Assigned" tone="info" />
     ) : (
@@ -74,7 +84,7 @@ export function RiderSheet({
         key={rider.id}
         title={rider.name}
         subtitle={describeRider(rider)}
-        leading={<Avatar name={rider.name} tone={rider.onShift ? 'accent' : 'neutral'} />}
+        leading={<Avatar name={rider.name} tone={isOffShift(rider) ? 'neutral' : 'accent'} />}
         trailing={
           isSaving && rider.id === chosenRiderId ? (
             <ActivityIndicator aria-label="Assigning" color={colors.brand} />
