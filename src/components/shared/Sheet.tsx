@@ -22,6 +22,7 @@ import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { colors, radii, spacing, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { IconCircle } from './Avatar';
+import { ToastHost } from './ToastHost';
 
 const DISMISS_DISTANCE = 80;
 const SLIDE_TIMING = { duration: 260, easing: Easing.out(Easing.cubic) };
@@ -129,6 +130,7 @@ export function Sheet({
             {!!footer && <View style={styles.footer}>{footer}</View>}
           </Animated.View>
         </KeyboardAvoidingView>
+        <ToastHost />
       </GestureHandlerRootView>
     </Modal>
   );

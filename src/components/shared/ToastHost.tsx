@@ -1,12 +1,15 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
+import { useEffect, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import FlashMessage, { type MessageComponentProps } from 'react-native-flash-message';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { registerToastHost, useToastHostsStore } from '../../store/toastHosts.store';
 import { colors, radii, shadows, spacing, tones } from '../../theme';
+import { resumeToast } from '../../utils/toast';
 import { AppText } from './AppText';
 
 function ToastPill({ message }: MessageComponentProps) {
@@ -28,14 +31,26 @@ function ToastPill({ message }: MessageComponentProps) {
   );
 }
 
-/** Shows the messages of `showToast`. Touches pass through, so a toast never blocks the header. */
-export function ToastHost() {
+/** Touches pass through, so a toast never blocks the header. */
+function ToastLayer() {
   const isMotionReduced = useReducedMotion();
+  useEffect(resumeToast, []);
   return (
     <View style={[StyleSheet.absoluteFill, styles.host]}>
       <FlashMessage position="top" animated={!isMotionReduced} MessageComponent={ToastPill} />
     </View>
   );
+}
+
+/**
+ * Shows the messages of `showToast`. A native modal covers the app's host, so each sheet mounts
+ * its own, and only the host that was mounted last renders.
+ */
+export function ToastHost() {
+  const hostId = useId();
+  const isTopmost = useToastHostsStore(state => state.hostIds.at(-1) === hostId);
+  useEffect(() => registerToastHost(hostId), [hostId]);
+  return isTopmost ? <ToastLayer /> : null;
 }
 
 const styles = StyleSheet.create({
