@@ -12,7 +12,7 @@ import type {
   DeliveryUpdate,
   QuoteRequest,
 } from '../services/api/generated/endpoints.schemas';
-import { storeDeliveries } from '../services/query/deliveryCache';
+import { deliveryKeys, storeDeliveries } from '../services/query/deliveryCache';
 import { MINUTE_MS } from '../utils/time';
 
 const MIN_CUSTOMER_PHONE_DIGITS = 6;
@@ -29,7 +29,12 @@ export function useCreateDeliveryMutation() {
     mutationFn: (delivery: DeliveryCreate) =>
       createDelivery(delivery, { headers: { 'Idempotency-Key': idempotencyKey } }),
     meta: { hasInlineError: true },
-    onSuccess: delivery => storeDeliveries(queryClient, [delivery]),
+    onSuccess: delivery => {
+      storeDeliveries(queryClient, [delivery]);
+      if (delivery.retryOfId) {
+        void queryClient.invalidateQueries({ queryKey: deliveryKeys.detail(delivery.retryOfId) });
+      }
+    },
   });
 }
 

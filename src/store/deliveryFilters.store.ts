@@ -2,6 +2,7 @@ import { create } from 'zustand';
 
 import type {
   DeliveryMode,
+  DeliveryResponse,
   DeliverySource,
   StatusGroup,
 } from '../services/api/generated/endpoints.schemas';
@@ -50,6 +51,15 @@ export function clearDeliveryFilters(): void {
     assignee: ALL_ASSIGNEES,
     filters: EMPTY_FILTERS,
   });
+}
+
+/** Leaves the tab, search or rider pill that would hide a delivery that was just created. */
+export function revealInQueue({ riderId }: DeliveryResponse): void {
+  useDeliveryFiltersStore.setState(({ assignee }) => ({
+    statusGroup: 'active',
+    searchText: '',
+    assignee: assignee === (riderId ?? UNASSIGNED) ? assignee : ALL_ASSIGNEES,
+  }));
 }
 
 export function countFilters({ mode, source, from, to, isTest }: DeliveryFilters): number {

@@ -181,3 +181,33 @@ test('trying a failed delivery again creates a linked one', async ({ page, busin
   const { items } = await business.api.get('/deliveries?reference=1002');
   expect(items).toMatchObject([{ retryOfId: failed.id, codAmount: '19.99', status: 'created' }]);
 });
+
+test('a second Try again names the attempt that exists', async ({ page, business, openApp }) => {
+  const failed = await createDelivery(business, { riderId: (await createRider(business)).id });
+  await advanceDelivery(business, failed.id, 'failed');
+  await createDelivery(business, { retryOfId: failed.id });
+  await openApp(business);
+
+  await page.getByRole('radio', { name: /Failed/ }).click();
+  await getButton(page, /Try again/).click();
+  await getButton(page, /Already tried again as #1002/).click();
+
+  await expect(page.getByRole('heading', { name: 'Needs a rider' })).toBeVisible();
+});
+
+test('a new delivery leaves the rider pill that would hide it', async ({
+  page,
+  business,
+  openApp,
+}) => {
+  await createDelivery(business, { riderId: (await createRider(business)).id });
+  await createDelivery(business);
+  await openApp(business);
+  await page.getByRole('radio', { name: 'Mateo 1' }).click();
+
+  await fillNewDelivery(page, 'Colonia 1325', 'Colonia 1325');
+  await getButton(page, 'Create delivery').click();
+
+  await expect(page.getByRole('radio', { name: 'Everyone' })).toBeChecked();
+  await expect(getButton(page, /^#1003, /)).toBeVisible();
+});

@@ -141,6 +141,7 @@ IS_DELIVERED = match_statuses([DeliveryStatus.DELIVERED])
 IS_FAILED_OR_CANCELLED = match_statuses([DeliveryStatus.FAILED, DeliveryStatus.CANCELLED])
 IS_ACTIVE_AND_LIVE = and_(IS_ACTIVE, ~Delivery.is_test)
 IS_UNASSIGNED = and_(IS_ACTIVE_AND_LIVE, Delivery.assignee_id.is_(None))
+IS_RETRY = Delivery.retry_of_id.is_not(None)
 HAS_UNINVOICED_FEE = and_(
     Delivery.fee_final > literal_column("0"), Delivery.invoice_id.is_(None), ~Delivery.is_test
 )
@@ -162,6 +163,7 @@ Index("ix_deliveries_active", *_SCOPE, Delivery.eta_at, Delivery.id, postgresql_
 Index("ix_deliveries_delivered", *_CREATION_ORDER, postgresql_where=IS_DELIVERED)
 Index("ix_deliveries_failed_cancelled", *_CREATION_ORDER, postgresql_where=IS_FAILED_OR_CANCELLED)
 Index("ix_deliveries_active_assignee", Delivery.assignee_id, postgresql_where=IS_ACTIVE_AND_LIVE)
+Index("ix_deliveries_retry_of", Delivery.retry_of_id, postgresql_where=IS_RETRY)
 Index("ix_deliveries_unassigned", Delivery.dispatch_at, postgresql_where=IS_UNASSIGNED)
 Index(
     "ix_deliveries_unsettled_cash",

@@ -9,7 +9,7 @@ from sqlalchemy.orm import selectinload
 from dropline.auth.caller import Caller
 from dropline.core.errors import NotFoundError
 from dropline.core.runtime import UnitOfWork
-from dropline.deliveries.models import Delivery, StatusEvent
+from dropline.deliveries.models import Delivery, DeliveryStatus, StatusEvent
 
 
 async def get_delivery(uow: UnitOfWork, caller: Caller, delivery_id: UUID) -> Delivery:
@@ -35,6 +35,15 @@ async def list_status_events(uow: UnitOfWork, delivery: Delivery) -> Sequence[St
         .order_by(StatusEvent.at, StatusEvent.id)
     )
     return events.all()
+
+
+async def find_next_attempt(uow: UnitOfWork, delivery: Delivery) -> Delivery | None:
+    if delivery.status != DeliveryStatus.FAILED:
+        return None
+    attempts = await uow.session.scalars(
+        select(Delivery).where(Delivery.retry_of_id == delivery.id)
+    )
+    return max(attempts, key=lambda attempt: attempt.created_at, default=None)
 
 
 def _select_delivery(caller: Caller, delivery_id: UUID) -> Select[Delivery]:

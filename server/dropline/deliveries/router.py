@@ -35,6 +35,7 @@ from dropline.deliveries.schemas import (
     DeliveryPage,
     DeliveryResponse,
     DeliveryResultList,
+    NextAttempt,
     StatusEventResponse,
 )
 
@@ -113,8 +114,10 @@ async def get_delivery(uow: Uow, caller: DeliveryReader, delivery_id: UUID) -> D
     """Get a delivery with its status history."""
     delivery = await queries.get_delivery(uow, caller, delivery_id)
     events = await queries.list_status_events(uow, delivery)
+    next_attempt = await queries.find_next_attempt(uow, delivery)
     return DeliveryDetail(
         **dict(to_delivery_response(uow, caller, delivery)),
+        next_attempt=NextAttempt.model_validate(next_attempt) if next_attempt else None,
         status_events=[StatusEventResponse.model_validate(event) for event in events],
     )
 

@@ -104,7 +104,15 @@ class StatusEventResponse(Schema):
     lng: float | None
 
 
+class NextAttempt(Schema):
+    id: UUID
+    reference: str
+
+
 class DeliveryDetail(DeliveryResponse):
+    next_attempt: NextAttempt | None = Field(
+        description="The newest delivery whose `retryOfId` is this one."
+    )
     status_events: list[StatusEventResponse] = Field(description="Oldest first.")
 
 

@@ -185,6 +185,15 @@ async def test_retry_links_to_the_failed_delivery(business):
     assert retry["retryOfId"] == failed_delivery["id"]
 
 
+async def test_failed_delivery_names_its_next_attempt(business):
+    failed_delivery = await business.create_delivery("failed")
+
+    retry = await business.create_delivery(retryOfId=failed_delivery["id"])
+
+    next_attempt = (await business.get_delivery(failed_delivery))["nextAttempt"]
+    assert next_attempt == {"id": retry["id"], "reference": retry["reference"]}
+
+
 async def test_only_a_failed_delivery_can_be_retried(business):
     delivery = await business.create_delivery()
 

@@ -6,11 +6,13 @@ import { useCreateDeliveryMutation } from '../../hooks/useDeliveryForm';
 import { useSession } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/hooks';
 import type {
-  DeliveryResponse,
+  DeliveryDetail,
   LocationResponse,
 } from '../../services/api/generated/endpoints.schemas';
+import { revealInQueue } from '../../store/deliveryFilters.store';
 import { useLastPickupStore } from '../../store/lastPickup.store';
 import { showToast } from '../../utils/toast';
+import { NextAttemptNotice } from '../deliveries/detail/NextAttemptNotice';
 import { Notice } from '../shared';
 import { DeliveryForm } from './DeliveryForm';
 import {
@@ -27,7 +29,19 @@ interface CreateFormProps {
   /** At least one. */
   locations: readonly LocationResponse[];
   /** The failed delivery to try again. */
-  retryOf?: DeliveryResponse;
+  retryOf?: DeliveryDetail;
+}
+
+function RetryNotice({ failedDelivery }: { failedDelivery: DeliveryDetail }) {
+  const { reference, nextAttempt } = failedDelivery;
+  return nextAttempt ? (
+    <NextAttemptNotice attempt={nextAttempt} />
+  ) : (
+    <Notice
+      icon={RotateCcw}
+      message={`A new delivery, linked to ${reference}. Check the address and phone.`}
+    />
+  );
 }
 
 export function CreateForm({ title, locations, retryOf }: CreateFormProps) {
@@ -49,6 +63,7 @@ export function CreateForm({ title, locations, retryOf }: CreateFormProps) {
       retryOfId: retryOf?.id,
     });
     useLastPickupStore.setState({ locationId: delivery.locationId });
+    revealInQueue(delivery);
     showToast(`Delivery ${delivery.reference} created`);
     if (retryOf) {
       navigation.replace('DeliveryDetail', { deliveryId: delivery.id });
@@ -64,14 +79,7 @@ export function CreateForm({ title, locations, retryOf }: CreateFormProps) {
       form={form}
       locations={locations}
       onSave={saveDelivery}
-      notice={
-        retryOf && (
-          <Notice
-            icon={RotateCcw}
-            message={`A new delivery, linked to ${retryOf.reference}. Check the address and phone.`}
-          />
-        )
-      }
+      notice={retryOf && <RetryNotice failedDelivery={retryOf} />}
     />
   );
 }

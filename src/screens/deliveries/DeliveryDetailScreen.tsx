@@ -12,6 +12,7 @@ import { DeliveryHeadline } from '../../components/deliveries/detail/DeliveryHea
 import { DeliveryMap } from '../../components/deliveries/detail/DeliveryMap';
 import { DeliveryToolbar } from '../../components/deliveries/detail/DeliveryToolbar';
 import { MapSheetLayout } from '../../components/deliveries/detail/MapSheetLayout';
+import { NextAttemptNotice } from '../../components/deliveries/detail/NextAttemptNotice';
 import { ProofOfDelivery } from '../../components/deliveries/detail/ProofOfDelivery';
 import { StatusTimeline } from '../../components/deliveries/detail/StatusTimeline';
 import { QueryFallback, StaleNotice } from '../../components/shared';
@@ -51,6 +52,9 @@ export function DeliveryDetailScreen() {
     >
       <StaleNotice query={syncState} />
       <DeliveryHeadline delivery={delivery} position={position} />
+      {detailQuery.data?.nextAttempt && (
+        <NextAttemptNotice attempt={detailQuery.data.nextAttempt} />
+      )}
       <CustomerPanel delivery={delivery} />
       {detailQuery.data ? (
         <StatusTimeline delivery={detailQuery.data} />

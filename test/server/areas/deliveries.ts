@@ -79,6 +79,7 @@ function createDelivery(index: number, overrides: Partial<DeliveryDetail>): Deli
     updatedAt: createdAt,
     allowedActions: ['assign', 'edit', 'cancel'],
     nextAction: 'assign',
+    nextAttempt: null,
     statusEvents: [
       {
         id: `event-${index}`,
