@@ -3,6 +3,7 @@ import { useCallback, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 import type { DeliveryResponse } from '../services/api/generated/endpoints.schemas';
+import { useSelectionHintStore } from '../store/selectionHint.store';
 import { useTabBarStore } from '../store/tabBar.store';
 
 /** The selected ones among `deliveries`. A delivery that leaves the list leaves the selection. */
@@ -37,6 +38,8 @@ export function useDeliverySelection(deliveries: DeliveryResponse[]) {
       return () => {
         backSubscription?.remove();
         useTabBarStore.setState({ isHidden: false });
+        // Removing the hint any earlier would shift the cards while they are being selected.
+        useSelectionHintStore.setState({ hasUsedSelection: true });
         clearSelection();
       };
     }, [isSelecting, clearSelection]),

@@ -30,12 +30,18 @@ function getStatusChanges() {
 }
 
 describe('assigning', () => {
-  const riders = [
-    { id: 'rider-2', name: 'Sofía Méndez', onShift: true, activeDeliveryCount: 0, distanceKm: 0.4 },
-    { id: 'rider-1', name: 'Mateo Ruiz', onShift: false, activeDeliveryCount: 2, distanceKm: null },
+  const freeRider = {
+    onShift: true,
+    hasPortalLink: true,
+    activeDeliveryCount: 0,
+    distanceKm: null,
+  };
+  const defaultRiders = [
+    { ...freeRider, id: 'rider-2', name: 'Sofía Méndez', distanceKm: 0.4 },
+    { ...freeRider, id: 'rider-1', name: 'Mateo Ruiz', onShift: false, activeDeliveryCount: 2 },
   ];
 
-  async function openRiderSheet() {
+  async function openRiderSheet(riders: object[] = defaultRiders) {
     server.areas.deliveries.addDelivery();
     server.setRoute('GET /riders/ranking', () => ({ items: riders }));
     const app = await renderApp();
@@ -52,6 +58,20 @@ describe('assigning', () => {
       'Free · 400 m from pickup',
       '2 deliveries · Off shift',
     ]);
+  });
+
+  test('a rider without a portal link is not described as off shift', async () => {
+    await openRiderSheet([
+      { ...freeRider, id: 'rider-1', name: 'Mateo Ruiz', onShift: false, hasPortalLink: false },
+    ]);
+
+    expect(await screen.findByText('Free')).toBeOnTheScreen();
+  });
+
+  test('a distance of zero reads as at the pickup', async () => {
+    await openRiderSheet([{ ...freeRider, id: 'rider-1', name: 'Mateo Ruiz', distanceKm: 0 }]);
+
+    expect(await screen.findByText('Free · At the pickup')).toBeOnTheScreen();
   });
 
   test('a failed request keeps the sheet open with the cause', async () => {
@@ -133,6 +153,17 @@ describe('selection', () => {
 
     expect(await findButton('Hand over for $30.30')).toBeOnTheScreen();
   });
+});
+
+test('a handoff warns when no courier is on shift nearby', async () => {
+  server.areas.geo.quote.hasCourierNearby = false;
+  server.areas.deliveries.addDelivery({ allowedActions: ['hand_off'], handoffFee: '10.10' });
+  const { user } = await renderApp();
+
+  await user.longPress(await findCard('1001'));
+  await user.press(await findButton('Hand over'));
+
+  expect(await screen.findByText(/^No courier is on shift nearby/)).toBeOnTheScreen();
 });
 
 describe('completing', () => {

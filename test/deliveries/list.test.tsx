@@ -80,6 +80,55 @@ describe('triage', () => {
 
     await waitFor(() => expect(getCardReferences()).toEqual([reference]));
   });
+
+  test('the rider pills are shown before the first assignment', async () => {
+    server.areas.deliveries.addDelivery();
+    server.areas.deliveries.addDelivery();
+
+    await renderApp();
+
+    expect(await screen.findByRole('radio', { name: 'Unassigned 2' })).toBeOnTheScreen();
+  });
+
+  test('the queue anchors its visible rows, except at its top', async () => {
+    server.areas.deliveries.addDelivery();
+    await renderApp();
+
+    let ancestor = (await findCard('1001')).parent;
+    while (ancestor && ancestor.type !== 'RCTScrollView') {
+      ancestor = ancestor.parent;
+    }
+
+    expect(ancestor?.props.maintainVisibleContentPosition).toEqual({
+      minIndexForVisible: 0,
+      autoscrollToTopThreshold: expect.any(Number),
+    });
+  });
+});
+
+describe('the long-press hint', () => {
+  const HINT = /^Hold a card/;
+
+  test('is absent with one delivery', async () => {
+    server.areas.deliveries.addDelivery();
+
+    await renderApp();
+
+    await findCard('1001');
+    expect(screen.queryByText(HINT)).toBeNull();
+  });
+
+  test('stays until the first selection ends', async () => {
+    server.areas.deliveries.addDelivery();
+    server.areas.deliveries.addDelivery();
+    const { user } = await renderApp();
+    await user.longPress(await findCard('1001'));
+    expect(screen.getByText(HINT)).toBeOnTheScreen();
+
+    await user.press(await findButton('Clear selection'));
+
+    expect(screen.queryByText(HINT)).toBeNull();
+  });
 });
 
 describe('filters', () => {

@@ -225,3 +225,33 @@ test('a bulk action reports the result of each delivery', async ({ page, busines
   await expect(page.getByRole('heading', { name: '1 of 2 sent out' })).toBeVisible();
   await expect(page.getByText('Not possible in its current status or mode.')).toBeVisible();
 });
+
+test('a toast moves above a sheet that opens', async ({ page, business, openApp }) => {
+  const delivery = await createDelivery(business, { riderId: (await createRider(business)).id });
+  await openApp(business);
+  await getButton(page, `Send out, #${delivery.reference}`).waitFor();
+  // A fixed `Date.now` keeps the toast unexpired however slowly the sheet opens.
+  await page.clock.setFixedTime(new Date());
+
+  await getButton(page, `Send out, #${delivery.reference}`).click();
+  await getButton(page, `Mark delivered, #${delivery.reference}`).click();
+
+  await expect(page.getByRole('dialog').getByRole('status')).toHaveText('#1001 sent out');
+});
+
+test('Connect via API opens the integration guides', async ({ page, business, openApp }) => {
+  await openApp(business);
+
+  await getButton(page, 'Connect via API').click();
+
+  await expect(page.getByRole('radio', { name: 'Integrations' })).toBeChecked();
+});
+
+test('the header’s map button opens the live map', async ({ page, business, openApp }) => {
+  await createDelivery(business);
+  await openApp(business);
+
+  await getButton(page, 'Live map').click();
+
+  await expect(page.getByText('1 unassigned')).toBeVisible();
+});

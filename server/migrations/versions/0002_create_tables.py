@@ -802,6 +802,13 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        "ix_deliveries_retry_of",
+        "deliveries",
+        ["retry_of_id"],
+        unique=False,
+        postgresql_where=sa.text("retry_of_id IS NOT NULL"),
+    )
+    op.create_index(
         "ix_deliveries_search",
         "deliveries",
         ["search_text"],

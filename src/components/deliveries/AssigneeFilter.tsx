@@ -17,8 +17,10 @@ export function AssigneeFilter({ deliveries }: { deliveries: DeliveryResponse[] 
   const riderLoads = getRiderLoads(deliveries);
   const firstNames = riderLoads.map(({ name }) => getFirstName(name));
   const areFirstNamesUnique = new Set(firstNames).size === firstNames.length;
-  const groupCount = riderLoads.length + Math.min(unassignedCount, 1);
-  if (groupCount < 2 && assignee === ALL_ASSIGNEES) {
+  // Independent of who has them, since a row that appears with an assignment shifts every card.
+  const hasChoice =
+    deliveries.length > 1 && deliveries.some(({ fulfilledBy }) => fulfilledBy === 'self');
+  if (!hasChoice && assignee === ALL_ASSIGNEES) {
     return null;
   }
 

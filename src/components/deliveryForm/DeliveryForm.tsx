@@ -14,7 +14,8 @@ import {
 import { spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { getEpochMs, MINUTE_MS } from '../../utils/time';
-import { FieldErrorText, FormScreen, MoneyField, Notice, SegmentedField } from '../shared';
+import { NoCourierNotice } from '../deliveries/NoCourierNotice';
+import { FieldErrorText, FormScreen, MoneyField, SegmentedField } from '../shared';
 import { CustomerFields } from './CustomerFields';
 import { FleetFields, isHandedOff } from './FleetFields';
 import {
@@ -132,12 +133,7 @@ export function DeliveryForm({
         </View>
       </View>
       <FleetFields form={form} delivery={delivery} />
-      {lacksCourier && (
-        <Notice
-          tone="warning"
-          message="No courier is on shift nearby. The delivery will wait for one and may be late."
-        />
-      )}
+      {lacksCourier && <NoCourierNotice />}
       <OptionalFields form={form} />
     </FormScreen>
   );

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Platform, RefreshControl, StyleSheet, View } from 'react-native';
 
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
@@ -26,10 +26,15 @@ interface QueryListProps<Item> extends Pick<
   skeleton?: ReactNode;
   header?: ReactNode;
   hasFab?: boolean;
+  /** Keeps a scrolled list's visible rows still while rows above them are added or removed. */
+  keepsVisibleRows?: boolean;
 }
 
 // FlashList otherwise holds the first visible row in place, which hides rows added above it.
-const CONTENT_POSITION = { disabled: true };
+const UNANCHORED_POSITION = { disabled: true };
+// At its top the list still reveals new rows. A browser ignores the threshold and anchors by itself.
+const ANCHORED_POSITION =
+  Platform.OS === 'web' ? UNANCHORED_POSITION : { autoscrollToTopThreshold: spacing.lg };
 
 function ItemSeparator() {
   return <View style={styles.separator} />;
@@ -42,6 +47,7 @@ export function QueryList<Item>({
   skeleton,
   header,
   hasFab = false,
+  keepsVisibleRows = false,
   ...listProps
 }: QueryListProps<Item>) {
   const refreshProps = usePullToRefresh(query.refetch);
@@ -77,7 +83,7 @@ export function QueryList<Item>({
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       refreshControl={<RefreshControl {...refreshProps} />}
-      maintainVisibleContentPosition={CONTENT_POSITION}
+      maintainVisibleContentPosition={keepsVisibleRows ? ANCHORED_POSITION : UNANCHORED_POSITION}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{ ...styles.content, paddingBottom }}

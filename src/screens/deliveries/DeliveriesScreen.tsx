@@ -8,6 +8,7 @@ import { DeliveriesHeader } from '../../components/deliveries/DeliveriesHeader';
 import { DeliveryCard } from '../../components/deliveries/DeliveryCard';
 import { DeliveryListSkeleton } from '../../components/deliveries/DeliveryListSkeleton';
 import { SelectionBar } from '../../components/deliveries/SelectionBar';
+import { SelectionHint } from '../../components/deliveries/SelectionHint';
 import { StatusTabs } from '../../components/deliveries/StatusTabs';
 import { ReviewQueueBanner } from '../../components/imports/ReviewQueueBanner';
 import { Fab, NoResultsState, Notice, QueryList, SectionTitle } from '../../components/shared';
@@ -26,13 +27,17 @@ export function DeliveriesScreen() {
   const canWrite = useHasPermission('deliveries:write');
   const { query, rows, listKey, feed, activeDeliveries, now, isQueue, isSearching, isFiltered } =
     useDeliveryList();
+  const deliveries = rows?.filter(isDeliveryRow) ?? [];
   const { selectedIds, selectedDeliveries, isSelecting, toggleSelection, clearSelection } =
-    useDeliverySelection(rows?.filter(isDeliveryRow) ?? []);
+    useDeliverySelection(deliveries);
   const { startAction, savingIds, actionSheet } = useDeliveryActions(clearSelection);
   const openDelivery = useCallback(
     (deliveryId: string) => navigation.navigate('DeliveryDetail', { deliveryId }),
     [navigation],
   );
+  const assignableCount = deliveries.filter(({ allowedActions }) =>
+    allowedActions.includes('assign'),
+  ).length;
   // The empty queue has its own Create button.
   const hasFab = canWrite && !(isQueue && !isFiltered && activeDeliveries?.length === 0);
 
@@ -72,6 +77,7 @@ export function DeliveriesScreen() {
               {feed?.isTruncated && (
                 <Notice message="Showing the deliveries that are due first. Search to find a later one." />
               )}
+              {assignableCount > 1 && <SelectionHint />}
             </>
           )
         }
@@ -80,6 +86,7 @@ export function DeliveriesScreen() {
           isFiltered ? <NoResultsState onClear={clearDeliveryFilters} /> : <DeliveriesEmptyState />
         }
         hasFab={hasFab}
+        keepsVisibleRows={isQueue}
       />
       {hasFab && !isSelecting && (
         <Fab

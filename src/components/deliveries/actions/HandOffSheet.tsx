@@ -2,10 +2,12 @@ import Truck from 'lucide-react-native/icons/truck';
 import { View } from 'react-native';
 
 import { DELIVERY_ERROR_MESSAGES } from '../../../hooks/useDeliveries';
+import { useQuoteQuery } from '../../../hooks/useDeliveryForm';
 import { formatReference } from '../../../utils/deliveryLabels';
 import { formatCents, formatMoney, parseCents } from '../../../utils/money';
 import { joinParts } from '../../../utils/text';
 import { AppText, ConfirmSheet, DetailRow, Divider } from '../../shared';
+import { NoCourierNotice } from '../NoCourierNotice';
 import type { BulkSheetProps } from './actionSheet.types';
 import { describeDeliveries } from './describeDeliveries';
 
@@ -16,7 +18,8 @@ export function HandOffSheet({
   onConfirm,
   onClose,
 }: BulkSheetProps & { onConfirm: () => void }) {
-  const [{ currency }] = deliveries;
+  const [{ currency, locationId, dropLat, dropLng }] = deliveries;
+  const quote = useQuoteQuery({ locationId, dropLat, dropLng }).data;
   const totalCents = deliveries.reduce(
     (sum, { handoffFee }) => sum + parseCents(handoffFee ?? '0'),
     0n,
@@ -36,6 +39,7 @@ export function HandOffSheet({
       onConfirm={onConfirm}
       onClose={onClose}
     >
+      {quote?.hasCourierNearby === false && <NoCourierNotice />}
       <View>
         {deliveries.length > 1 &&
           deliveries.map(({ id, reference, customerName, handoffFee }) => (
