@@ -1,5 +1,5 @@
 import { timeoutManager } from '@tanstack/react-query';
-import { cleanup, configure } from '@testing-library/react-native/pure';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -28,7 +28,7 @@ configure({ asyncUtilTimeout: 15_000 });
 
 // The library's own cleanup first yields to the event loop, where a late response would update
 // the tree outside `act`. This hook is registered before it.
-afterEach(cleanup);
+afterEach(cleanupAsync);
 
 // The garbage-collection timer of a cached query would keep the Jest worker alive for a day.
 timeoutManager.setTimeoutProvider({
