@@ -31,15 +31,15 @@ class Measures:
 
     @property
     def success_rate(self) -> float | None:
-        return _divide(self.completed_count, self.completed_count + self.failed_count)
+        return _compute_ratio(self.completed_count, self.completed_count + self.failed_count)
 
     @property
     def on_time_rate(self) -> float | None:
-        return _divide(self.on_time_count, self.completed_count)
+        return _compute_ratio(self.on_time_count, self.completed_count)
 
     @property
     def average_delivery_seconds(self) -> float | None:
-        return _divide(self.delivery_seconds, self.completed_count)
+        return _compute_ratio(self.delivery_seconds, self.completed_count)
 
 
 MEASURE_NAMES = [field.name for field in fields(Measures)]
@@ -72,5 +72,5 @@ def sum_measures(
     return [value.label(name) for name, value in zip(MEASURE_NAMES, aggregates, strict=True)]
 
 
-def _divide(numerator: int, denominator: int) -> float | None:
+def _compute_ratio(numerator: int, denominator: int) -> float | None:
     return numerator / denominator if denominator else None

@@ -24,7 +24,7 @@ _previous = (
     .with_for_update(key_share=True)
     .subquery()
 )
-RESERVE_DELIVERIES = (
+CONSUME_QUOTA = (
     update(Subscription)
     .where(
         Subscription.partner_id == _previous.c.partner_id,
@@ -59,15 +59,15 @@ def start_free_subscription(uow: UnitOfWork, partner_id: UUID) -> None:
     )
 
 
-async def reserve_deliveries(uow: UnitOfWork, partner_id: UUID, count: int) -> int:
+async def consume_quota(uow: UnitOfWork, partner_id: UUID, count: int) -> int:
     """Use up to `count` deliveries of the quota and return how many were granted."""
     connection = await uow.session.connection()
     parameters = {"id": partner_id, "count": count, "now": uow.now()}
-    usage = (await connection.execute(RESERVE_DELIVERIES, parameters)).one_or_none()
+    usage = (await connection.execute(CONSUME_QUOTA, parameters)).one_or_none()
     if usage is None:
         # Either the quota is used up, or the period has ended and the renewal job is late.
         await lock_current_subscription(uow, partner_id)
-        usage = (await connection.execute(RESERVE_DELIVERIES, parameters)).one_or_none()
+        usage = (await connection.execute(CONSUME_QUOTA, parameters)).one_or_none()
     if usage is None:
         return 0
 

@@ -26,13 +26,13 @@ def add_courier(
 ) -> None:
     """Add a courier, and print the id and the portal link."""
 
-    async def add(uow: UnitOfWork) -> str:
+    async def create_with_link(uow: UnitOfWork) -> str:
         request = CourierCreate(name=name, phone=phone, capacity=capacity)
         courier = await service.create_courier(uow, request)
         link = issue_portal_link(uow.settings, courier)
         return f"Courier id: {courier.id}\nPortal link: {link.url}"
 
-    typer.echo(run_command(add))
+    typer.echo(run_command(create_with_link))
 
 
 @cli.command("list")
@@ -63,34 +63,34 @@ def update_courier(
 ) -> None:
     """Change a courier's details, or deactivate the courier."""
 
-    async def update(uow: UnitOfWork) -> Rider:
+    async def apply_update(uow: UnitOfWork) -> Rider:
         request = CourierUpdate(name=name, phone=phone, capacity=capacity, active=active)
         return await service.update_courier(uow, courier_id, request)
 
-    typer.echo(f"Updated {run_command(update).name}")
+    typer.echo(f"Updated {run_command(apply_update).name}")
 
 
 @cli.command("issue-link")
 def issue_link(courier_id: UUID) -> None:
     """Print a new portal link. The previous link stops working."""
 
-    async def issue(uow: UnitOfWork) -> str:
+    async def replace_link(uow: UnitOfWork) -> str:
         return issue_portal_link(uow.settings, await service.lock_courier(uow, courier_id)).url
 
-    typer.echo(f"Portal link: {run_command(issue)}")
+    typer.echo(f"Portal link: {run_command(replace_link)}")
 
 
 @cli.command("revoke-link")
 def revoke_link(courier_id: UUID) -> None:
     """Revoke the portal link and end the courier's shift."""
 
-    async def revoke(uow: UnitOfWork) -> Rider:
+    async def clear_link(uow: UnitOfWork) -> Rider:
         courier = await service.lock_courier(uow, courier_id)
         clear_portal_link(courier)
         uow.enqueue_job(DISPATCH_JOB)
         return courier
 
-    typer.echo(f"Revoked the portal link of {run_command(revoke).name}")
+    typer.echo(f"Revoked the portal link of {run_command(clear_link).name}")
 
 
 @cli.command("list-jobs")

@@ -4,7 +4,7 @@ from dropline.core.runtime import UnitOfWork
 from dropline.couriers.matching import rank_nearby_couriers
 from dropline.couriers.schemas import Quote, QuoteRequest
 from dropline.deliveries import estimates
-from dropline.deliveries.routing import resolve_drop_off
+from dropline.deliveries.planning import resolve_drop_off
 from dropline.locations.service import get_location
 
 

@@ -8,15 +8,15 @@ from dropline.deliveries.actions import DeliveryAction, check_action
 from dropline.deliveries.changes import save_delivery
 from dropline.deliveries.events import DeliveryEventType
 from dropline.deliveries.models import Delivery, DeliveryStatus, FulfilledBy
+from dropline.deliveries.planning import set_fleet
 from dropline.deliveries.presentation import to_delivery_data
-from dropline.deliveries.routing import set_fleet
 from dropline.riders.models import Rider
-from dropline.riders.service import get_assignable_rider, reserve_riders
+from dropline.riders.service import get_assignable_rider, lock_riders
 
 
 async def assign_rider(uow: UnitOfWork, caller: Caller, delivery: Delivery, rider_id: UUID) -> None:
     check_action(delivery, caller, DeliveryAction.ASSIGN)
-    rider = get_assignable_rider(await reserve_riders(uow, caller, [rider_id]), rider_id)
+    rider = get_assignable_rider(await lock_riders(uow, caller, [rider_id]), rider_id)
     await set_assignee(uow, caller, delivery, rider)
 
 

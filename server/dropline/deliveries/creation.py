@@ -7,13 +7,13 @@ from uuid import UUID
 
 from dropline.auth.caller import Caller
 from dropline.billing.errors import DeliveryLimitError
-from dropline.billing.quota import reserve_deliveries
+from dropline.billing.quota import consume_quota
 from dropline.core.bulk_insert import insert_instances
 from dropline.core.database import generate_id
 from dropline.core.errors import ApiError, InvalidInputError
 from dropline.core.geometry import Point
 from dropline.core.runtime import UnitOfWork
-from dropline.deliveries import counter, estimates, routing
+from dropline.deliveries import counter, estimates, planning
 from dropline.deliveries.actions import DeliveryAction, check_action
 from dropline.deliveries.assignment import set_assignee
 from dropline.deliveries.changes import record_changes
@@ -28,10 +28,10 @@ from dropline.deliveries.search import build_search_text
 from dropline.geo.pins import remember_pins
 from dropline.locations.errors import LocationNotFoundError
 from dropline.locations.models import Location
-from dropline.locations.service import reserve_locations
+from dropline.locations.service import lock_locations
 from dropline.partners.models import DeliveryMode
 from dropline.riders.models import Rider
-from dropline.riders.service import get_assignable_rider, reserve_riders
+from dropline.riders.service import get_assignable_rider, lock_riders
 
 # Bounds how long one transaction holds the partner's counter lock.
 CHUNK_SIZE = 100
@@ -73,10 +73,8 @@ async def create_deliveries(
     """Return the new delivery or the error of each request, in order."""
     if not requests:
         return []
-    locations = await reserve_locations(uow, caller, {item.location_id for item in requests})
-    riders = await reserve_riders(
-        uow, caller, {item.rider_id for item in requests if item.rider_id}
-    )
+    locations = await lock_locations(uow, caller, {item.location_id for item in requests})
+    riders = await lock_riders(uow, caller, {item.rider_id for item in requests if item.rider_id})
 
     drafts: list[Draft] = []
     errors: dict[int, ApiError] = {}
@@ -104,7 +102,7 @@ async def _build_delivery(
     if request.retry_of_id:
         failed_delivery = await get_delivery(uow, caller, request.retry_of_id)
         check_action(failed_delivery, caller, DeliveryAction.RETRY)
-    drop_off = await routing.resolve_drop_off(
+    drop_off = await planning.resolve_drop_off(
         uow,
         caller,
         address=request.drop_address,
@@ -137,9 +135,9 @@ async def _build_delivery(
         scheduled_at=request.scheduled_at,
         created_at=now,
     )
-    routing.set_pickup(delivery, location)
-    routing.plan_route(delivery, now)
-    routing.set_fleet(delivery, routing.get_initial_fleet(delivery.mode), now)
+    planning.set_pickup(delivery, location)
+    planning.plan_route(delivery, now)
+    planning.set_fleet(delivery, planning.get_initial_fleet(delivery.mode), now)
     return delivery
 
 
@@ -168,7 +166,7 @@ async def _insert_drafts(
     drafts = [draft for draft in drafts if draft.index not in errors]
 
     if drafts and not caller.is_test:
-        granted_count = await reserve_deliveries(uow, caller.partner.id, len(drafts))
+        granted_count = await consume_quota(uow, caller.partner.id, len(drafts))
         limit_error = DeliveryLimitError(
             "usedDeliveries has reached the plan's monthlyDeliveryLimit"
         )

@@ -3,7 +3,7 @@
 from dropline.auth.caller import Caller
 from dropline.core.errors import InvalidInputError
 from dropline.core.runtime import UnitOfWork
-from dropline.deliveries import counter, estimates, routing
+from dropline.deliveries import counter, estimates, planning
 from dropline.deliveries.actions import DeliveryAction, check_action
 from dropline.deliveries.assignment import set_assignee
 from dropline.deliveries.changes import save_delivery
@@ -15,10 +15,10 @@ from dropline.deliveries.requests import DeliveryUpdate
 from dropline.deliveries.search import build_search_text
 from dropline.geo.pins import remember_pin
 from dropline.locations.errors import LocationNotFoundError
-from dropline.locations.service import reserve_locations
+from dropline.locations.service import lock_locations
 from dropline.partners.models import DeliveryMode
 from dropline.riders.models import Rider
-from dropline.riders.service import get_assignable_rider, reserve_riders
+from dropline.riders.service import get_assignable_rider, lock_riders
 
 
 async def update_delivery(
@@ -35,8 +35,8 @@ async def update_delivery(
         if request.mode:
             _update_mode(uow, delivery, request.mode)
         if (delivery.distance_km, delivery.size) != (before.distance_km, before.size):
-            routing.quote_fee(delivery)
-        rider = await _reserve_new_rider(uow, caller, delivery, request)
+            planning.quote_fee(delivery)
+        rider = await _lock_new_rider(uow, caller, delivery, request)
         await _update_reference(uow, caller, delivery, request.reference)
 
     if to_delivery_data(uow, delivery) != before:
@@ -62,14 +62,14 @@ async def _update_route(
 ) -> None:
     previous_route = (delivery.pickup, delivery.drop_off, delivery.scheduled_at)
     if request.location_id and request.location_id != delivery.location_id:
-        locations = await reserve_locations(uow, caller, [request.location_id])
+        locations = await lock_locations(uow, caller, [request.location_id])
         if not locations:
             raise LocationNotFoundError(request.location_id)
-        routing.set_pickup(delivery, locations[request.location_id])
+        planning.set_pickup(delivery, locations[request.location_id])
 
     address = request.drop_address or delivery.drop_address
     if address != delivery.drop_address or (request.drop_lat, request.drop_lng) != (None, None):
-        delivery.drop_lat, delivery.drop_lng = await routing.resolve_drop_off(
+        delivery.drop_lat, delivery.drop_lng = await planning.resolve_drop_off(
             uow,
             caller,
             address=address,
@@ -84,7 +84,7 @@ async def _update_route(
         delivery.scheduled_at = request.scheduled_at
 
     if (delivery.pickup, delivery.drop_off, delivery.scheduled_at) != previous_route:
-        routing.plan_route(delivery, uow.now())
+        planning.plan_route(delivery, uow.now())
 
 
 def _update_details(delivery: Delivery, request: DeliveryUpdate) -> None:
@@ -100,24 +100,24 @@ def _update_details(delivery: Delivery, request: DeliveryUpdate) -> None:
 def _update_mode(uow: UnitOfWork, delivery: Delivery, mode: DeliveryMode) -> None:
     if mode == delivery.mode:
         return
-    if delivery.fulfilled_by != routing.get_initial_fleet(delivery.mode):
+    if delivery.fulfilled_by != planning.get_initial_fleet(delivery.mode):
         raise ModeLockedError("mode cannot change after a handoff", field="mode")
-    fleet = routing.get_initial_fleet(mode)
+    fleet = planning.get_initial_fleet(mode)
     if fleet != delivery.fulfilled_by:
         if delivery.status != DeliveryStatus.CREATED:
             message = f"mode cannot change from {delivery.mode} to {mode} once assigned"
             raise ModeLockedError(message, field="mode")
-        routing.set_fleet(delivery, fleet, uow.now())
+        planning.set_fleet(delivery, fleet, uow.now())
     delivery.mode = mode
 
 
-async def _reserve_new_rider(
+async def _lock_new_rider(
     uow: UnitOfWork, caller: Caller, delivery: Delivery, request: DeliveryUpdate
 ) -> Rider | None:
     if request.rider_id is None or request.rider_id == delivery.assignee_id:
         return None
     check_action(delivery, caller, DeliveryAction.ASSIGN)
-    riders = await reserve_riders(uow, caller, [request.rider_id])
+    riders = await lock_riders(uow, caller, [request.rider_id])
     return get_assignable_rider(riders, request.rider_id)
 
 

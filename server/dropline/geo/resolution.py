@@ -61,12 +61,12 @@ def _find_unambiguous_house(address: str, matches: list[Match]) -> Candidate | N
     best, *others = matches
     if best.candidate.precision is not Precision.ADDRESS or not best.is_reliable:
         return None
-    if any(_is_rival(best, other) for other in others):
+    if any(_is_competing_match(best, other) for other in others):
         return None
     return None if _names_another_town(address, best.candidate, others) else best.candidate
 
 
-def _is_rival(best: Match, other: Match) -> bool:
+def _is_competing_match(best: Match, other: Match) -> bool:
     if other.candidate.precision is Precision.ADDRESS:
         is_close = other.cost < best.cost + (1 if best.is_exact else AMBIGUITY_MARGIN)
         return (is_close or _is_duplicate(best.candidate, other.candidate)) and not is_same_place(

@@ -54,7 +54,7 @@ def get_tile_source(settings: Settings) -> TileSource:
 
 @cache
 def describe_tile_set(path: Path) -> TileSet:
-    with closing(_connect(path)) as connection:
+    with closing(_open_database(path)) as connection:
         metadata = dict(connection.execute("SELECT name, value FROM metadata"))
         min_zoom, tile_data = connection.execute(
             "SELECT zoom_level, tile_data FROM tiles ORDER BY zoom_level LIMIT 1"
@@ -73,7 +73,7 @@ def describe_tile_set(path: Path) -> TileSet:
 
 def read_tile(path: Path, zoom: int, x: int, y: int) -> bytes | None:
     """Return the tile, or the enlarged part of the nearest lower zoom that covers it."""
-    with closing(_connect(path)) as connection:
+    with closing(_open_database(path)) as connection:
         for zoom_delta in range(zoom + 1):
             source_zoom = zoom - zoom_delta
             # MBTiles counts rows from the south.
@@ -100,5 +100,5 @@ def _enlarge_tile(tile_data: bytes, scale: int, x: int, y: int) -> bytes:
     return output.getvalue()
 
 
-def _connect(path: Path) -> sqlite3.Connection:
+def _open_database(path: Path) -> sqlite3.Connection:
     return sqlite3.connect(f"{path.resolve().as_uri()}?mode=ro", uri=True)

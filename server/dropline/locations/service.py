@@ -14,7 +14,7 @@ from dropline.locations.errors import LocationInUseError, LocationNotFoundError
 from dropline.locations.models import Location
 from dropline.locations.schemas import LocationCreate, LocationResponse, LocationUpdate
 
-RESERVE_LOCATIONS = (
+LOCK_LOCATIONS = (
     select(Location)
     .where(
         Location.partner_id == bindparam("partner_id"),
@@ -41,12 +41,12 @@ async def get_location(
     return location
 
 
-async def reserve_locations(
+async def lock_locations(
     uow: UnitOfWork, caller: Caller, location_ids: Collection[UUID]
 ) -> dict[UUID, Location]:
     """Return the locations that exist, locked against deletion until the transaction ends."""
     locations = await uow.session.scalars(
-        RESERVE_LOCATIONS, {"partner_id": caller.partner.id, "location_ids": list(location_ids)}
+        LOCK_LOCATIONS, {"partner_id": caller.partner.id, "location_ids": list(location_ids)}
     )
     return {location.id: location for location in locations}
 

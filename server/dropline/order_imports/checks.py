@@ -43,15 +43,20 @@ class OrderChecker:
         self._points: dict[tuple[str, Point], Point | None] = {}
 
     async def check_draft(
-        self, draft: OrderDraft, location: Location, mode: DeliveryMode, *, locates: bool = True
+        self,
+        draft: OrderDraft,
+        location: Location,
+        mode: DeliveryMode,
+        *,
+        resolves_address: bool = True,
     ) -> CheckResult:
-        """Without `locates`, an address that has no coordinates is assumed to be found."""
+        """Without `resolves_address`, an address that has no coordinates is assumed to be found."""
         issues = []
         drop_off = None
         if location.deleted_at:
             message = f"The pickup location {location.label} was deleted. Choose another."
             issues.append(_create_issue(ReviewReason.LOCATION_DELETED, "locationId", message))
-        elif locates or draft.drop_lat is not None or not draft.search_address:
+        elif resolves_address or draft.drop_lat is not None or not draft.search_address:
             drop_off = await self._locate_drop_off(draft, location.point)
             issues += _check_drop_off(draft, drop_off, location)
 

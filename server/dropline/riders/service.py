@@ -30,29 +30,29 @@ async def get_rider(
 ) -> Rider:
     statement = _select_riders(caller).where(Rider.id == rider_id)
     if for_update:
-        statement = _lock_riders(statement)
+        statement = _add_row_lock(statement)
     rider = await uow.session.scalar(statement)
     if rider is None:
         raise RiderNotFoundError(rider_id)
     return rider
 
 
-async def reserve_riders(
+async def lock_riders(
     uow: UnitOfWork, caller: Caller, rider_ids: Collection[UUID]
 ) -> dict[UUID, Rider]:
     """Return the riders that exist, locked against deletion until the transaction ends."""
     if not rider_ids:
         return {}
     statement = _select_riders(caller).where(Rider.id.in_(rider_ids)).order_by(Rider.id)
-    return {rider.id: rider for rider in await uow.session.scalars(_lock_riders(statement))}
+    return {rider.id: rider for rider in await uow.session.scalars(_add_row_lock(statement))}
 
 
-def get_assignable_rider(reserved_riders: dict[UUID, Rider], rider_id: UUID) -> Rider:
-    if rider_id not in reserved_riders:
+def get_assignable_rider(locked_riders: dict[UUID, Rider], rider_id: UUID) -> Rider:
+    if rider_id not in locked_riders:
         raise RiderNotFoundError(rider_id)
-    if not reserved_riders[rider_id].active:
+    if not locked_riders[rider_id].active:
         raise RiderInactiveError(f"Rider {rider_id} is not active", field="riderId")
-    return reserved_riders[rider_id]
+    return locked_riders[rider_id]
 
 
 async def create_rider(uow: UnitOfWork, caller: Caller, request: RiderCreate) -> Rider:
@@ -95,7 +95,7 @@ def _select_riders(caller: Caller) -> Select[Rider]:
     return select(Rider).where(Rider.partner_id == caller.partner.id, Rider.deleted_at.is_(None))
 
 
-def _lock_riders(statement: Select[Rider]) -> Select[Rider]:
+def _add_row_lock(statement: Select[Rider]) -> Select[Rider]:
     return statement.with_for_update(key_share=True).execution_options(populate_existing=True)
 
 

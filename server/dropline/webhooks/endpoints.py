@@ -51,11 +51,11 @@ async def list_endpoints(uow: UnitOfWork, caller: Caller, query: PageQuery) -> W
 
 
 async def get_endpoint(
-    uow: UnitOfWork, caller: Caller, endpoint_id: UUID, *, lock: bool = False
+    uow: UnitOfWork, caller: Caller, endpoint_id: UUID, *, for_update: bool = False
 ) -> WebhookEndpoint:
     statement = _select_endpoints(caller).where(WebhookEndpoint.id == endpoint_id)
     endpoint = await uow.session.scalar(
-        statement.with_for_update(key_share=True) if lock else statement
+        statement.with_for_update(key_share=True) if for_update else statement
     )
     if endpoint is None:
         raise NotFoundError(f"Webhook endpoint {endpoint_id} does not exist")

@@ -30,7 +30,7 @@ async def load_endpoint(uow: Uow, caller: DeveloperManager, endpoint_id: UUID) -
 
 
 async def lock_endpoint(uow: Uow, caller: DeveloperManager, endpoint_id: UUID) -> WebhookEndpoint:
-    return await endpoints.get_endpoint(uow, caller, endpoint_id, lock=True)
+    return await endpoints.get_endpoint(uow, caller, endpoint_id, for_update=True)
 
 
 Endpoint = Annotated[WebhookEndpoint, Depends(load_endpoint)]

@@ -44,7 +44,7 @@ async def preview_upload(uow: UnitOfWork, caller: Caller, upload: CsvUpload) -> 
                 parsed.draft,
                 location,
                 caller.partner.default_mode,
-                locates=lookup_count <= MAX_PREVIEW_LOOKUP_COUNT,
+                resolves_address=lookup_count <= MAX_PREVIEW_LOOKUP_COUNT,
             )
             issues = merge_issues([*parsed.issues, *check.issues])
             result = RowResult.NEEDS_REVIEW if issues else RowResult.READY

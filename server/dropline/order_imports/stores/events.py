@@ -35,7 +35,7 @@ from dropline.order_imports.stores.woocommerce import PING_BODY
 MAX_FAILURE_COUNT = 3
 RETRY_DELAY = timedelta(seconds=30)
 RETENTION = timedelta(days=30)
-SWEEP_SIZE = 1000
+MAX_EVENTS_PER_RUN = 1000
 
 logger = structlog.get_logger()
 
@@ -95,7 +95,7 @@ async def apply_due_events(runtime: Runtime) -> None:
             select(StoreEvent.id)
             .where(StoreEvent.due_at <= uow.now())
             .order_by(StoreEvent.due_at)
-            .limit(SWEEP_SIZE)
+            .limit(MAX_EVENTS_PER_RUN)
         )
         event_ids = list(await uow.session.scalars(statement))
     for event_id in event_ids:
