@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from dropline.api_keys.models import ApiKey, ApiKeyStatus
 from dropline.api_keys.schemas import ApiKeyCreate, ApiKeyPage, ApiKeyResponse, ApiKeyWithSecret
@@ -12,6 +12,7 @@ from dropline.billing.errors import ApiKeyLimitError
 from dropline.billing.models import Subscription
 from dropline.billing.plans import get_effective_plan
 from dropline.billing.subscriptions import lock_subscription
+from dropline.billing.usage import count_active_keys
 from dropline.core.crypto import hash_token
 from dropline.core.database import JsonObject, generate_id
 from dropline.core.errors import NotFoundError
@@ -31,7 +32,7 @@ async def list_keys(uow: UnitOfWork, caller: Caller, query: PageQuery) -> ApiKey
     return ApiKeyPage(
         items=[ApiKeyResponse.model_validate(key) for key in keys],
         next_cursor=next_cursor,
-        active_count=await _count_active_keys(uow, caller),
+        active_count=await count_active_keys(uow, caller.partner.id),
         active_limit=get_effective_plan(subscription).api_key_limit,
     )
 
@@ -39,7 +40,7 @@ async def list_keys(uow: UnitOfWork, caller: Caller, query: PageQuery) -> ApiKey
 async def create_key(uow: UnitOfWork, caller: Caller, body: ApiKeyCreate) -> ApiKeyWithSecret:
     # The lock keeps concurrent requests from passing the limit together.
     plan = get_effective_plan(await lock_subscription(uow, caller.partner.id))
-    if await _count_active_keys(uow, caller) >= plan.api_key_limit:
+    if await count_active_keys(uow, caller.partner.id) >= plan.api_key_limit:
         raise ApiKeyLimitError(f"The {plan.name} plan allows {plan.api_key_limit} active API keys")
 
     secret, prefix = generate_secret(body.env)
@@ -67,13 +68,6 @@ async def revoke_key(uow: UnitOfWork, caller: Caller, key_id: UUID) -> None:
     before = _get_audit_fields(key)
     key.status, key.revoked_at = ApiKeyStatus.REVOKED, uow.now()
     await _record_audit_event(uow, caller, "api_key.revoked", key, before=before)
-
-
-async def _count_active_keys(uow: UnitOfWork, caller: Caller) -> int:
-    statement = select(func.count()).where(
-        ApiKey.partner_id == caller.partner.id, ApiKey.status == ApiKeyStatus.ACTIVE
-    )
-    return (await uow.session.execute(statement)).scalar_one()
 
 
 def _get_audit_fields(key: ApiKey) -> JsonObject:

@@ -1,9 +1,6 @@
 from dataclasses import asdict
 from decimal import Decimal
 
-from sqlalchemy import func, select
-
-from dropline.api_keys.models import ApiKey, ApiKeyStatus
 from dropline.billing.fees import sum_uninvoiced_fees
 from dropline.billing.invoices import sum_lines
 from dropline.billing.links import HostedPage, create_page_url
@@ -17,22 +14,14 @@ from dropline.billing.schemas import (
     PlanResponse,
     SubscriptionResponse,
 )
+from dropline.billing.usage import count_active_keys, count_webhook_endpoints
 from dropline.core.runtime import UnitOfWork
 from dropline.partners.models import Partner
-from dropline.webhooks.models import WebhookEndpoint
 
 
 async def build_subscription_response(
     uow: UnitOfWork, partner: Partner, subscription: Subscription
 ) -> SubscriptionResponse:
-    count_keys = select(func.count()).where(
-        ApiKey.partner_id == partner.id, ApiKey.status == ApiKeyStatus.ACTIVE
-    )
-    count_webhooks = select(func.count()).where(
-        WebhookEndpoint.partner_id == partner.id, WebhookEndpoint.deleted_at.is_(None)
-    )
-    counts = select(count_keys.scalar_subquery(), count_webhooks.scalar_subquery())
-    key_count, webhook_count = (await uow.session.execute(counts)).one()
     fees = await sum_uninvoiced_fees(uow, partner.id)
     limits, next_plan_id = get_effective_plan(subscription), subscription.next_plan_id
     return SubscriptionResponse(
@@ -44,8 +33,8 @@ async def build_subscription_response(
         period_start=subscription.period_start,
         period_end=subscription.period_end,
         used_deliveries=subscription.used_deliveries,
-        used_api_keys=key_count,
-        used_webhooks=webhook_count,
+        used_api_keys=await count_active_keys(uow, partner.id),
+        used_webhooks=await count_webhook_endpoints(uow, partner.id),
         monthly_delivery_limit=subscription.monthly_delivery_limit,
         api_key_limit=limits.api_key_limit,
         webhook_limit=limits.webhook_limit,

@@ -11,6 +11,7 @@ from dropline.auth.caller import Caller
 from dropline.core.database import JsonObject
 from dropline.core.errors import ApiError
 from dropline.core.runtime import Runtime, UnitOfWork
+from dropline.deliveries.counter import find_used_references
 from dropline.deliveries.creation import CHUNK_SIZE, create_deliveries
 from dropline.deliveries.models import Delivery
 from dropline.deliveries.requests import DeliveryCreate
@@ -115,12 +116,10 @@ async def make_references_unique(
         if not unassigned:
             return
         suffix = f"-{attempt}" if attempt > 1 else ""
-        statement = select(Delivery.reference).where(
-            Delivery.partner_id == caller.partner.id,
-            Delivery.is_test == caller.is_test,
-            Delivery.reference.in_([reference + suffix for _, reference in unassigned]),
+        candidates = [reference + suffix for _, reference in unassigned]
+        assigned_references |= await find_used_references(
+            uow, caller, candidates, is_test=caller.is_test
         )
-        assigned_references.update(await uow.session.scalars(statement))
         conflicts = []
         for request, reference in unassigned:
             if reference + suffix in assigned_references:

@@ -5,7 +5,7 @@ from urllib.parse import urlsplit
 from uuid import UUID
 
 from pydantic import AnyHttpUrl
-from sqlalchemy import Select, func, select, update
+from sqlalchemy import Select, select, update
 
 from dropline.audit.models import AuditCategory
 from dropline.audit.service import AuditEvent, record_audit_events
@@ -14,6 +14,7 @@ from dropline.billing.errors import WebhookLimitError
 from dropline.billing.models import Subscription
 from dropline.billing.plans import get_effective_plan
 from dropline.billing.subscriptions import lock_subscription
+from dropline.billing.usage import count_webhook_endpoints
 from dropline.core.crypto import encrypt_text
 from dropline.core.database import JsonObject, generate_id
 from dropline.core.destinations import ForbiddenDestinationError
@@ -45,7 +46,7 @@ async def list_endpoints(uow: UnitOfWork, caller: Caller, query: PageQuery) -> W
     return WebhookPage(
         items=[WebhookResponse.model_validate(endpoint) for endpoint in endpoints],
         next_cursor=next_cursor,
-        endpoint_count=await _count_endpoints(uow, caller),
+        endpoint_count=await count_webhook_endpoints(uow, caller.partner.id),
         endpoint_limit=get_effective_plan(subscription).webhook_limit,
     )
 
@@ -67,7 +68,7 @@ async def create_endpoint(
 ) -> WebhookWithSecret:
     url = _validate_url(uow, body.url)
     plan = get_effective_plan(await lock_subscription(uow, caller.partner.id))
-    if await _count_endpoints(uow, caller) >= plan.webhook_limit:
+    if await count_webhook_endpoints(uow, caller.partner.id) >= plan.webhook_limit:
         raise WebhookLimitError(
             f"The webhook endpoint limit of the {plan.name} plan is {plan.webhook_limit}"
         )
@@ -160,11 +161,6 @@ def _select_endpoints(caller: Caller) -> Select[WebhookEndpoint]:
     return select(WebhookEndpoint).where(
         WebhookEndpoint.partner_id == caller.partner.id, WebhookEndpoint.deleted_at.is_(None)
     )
-
-
-async def _count_endpoints(uow: UnitOfWork, caller: Caller) -> int:
-    statement = _select_endpoints(caller).with_only_columns(func.count(WebhookEndpoint.id))
-    return (await uow.session.execute(statement)).scalar_one()
 
 
 def _validate_url(uow: UnitOfWork, url: AnyHttpUrl) -> str:
