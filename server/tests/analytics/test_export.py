@@ -10,7 +10,7 @@ from tests.support.billing import finish_platform_delivery
 EXPORT_PATH = "/analytics/export?from=2027-03-10&to=2027-03-10"
 
 
-async def read_rows(business):
+async def read_exported_rows(business):
     content = (await business.viewer.get(EXPORT_PATH)).raise_for_status().content
     return list(csv.DictReader(io.StringIO(content.decode("utf-8-sig"))))
 
@@ -25,7 +25,7 @@ async def test_an_empty_export_is_a_byte_order_mark_and_the_header(business):
 async def test_accents_phones_and_formulas_stay_text(business):
     await business.create_delivery(customerName="Lucía Núñez", itemsNote="=1+1", codAmount="19.90")
 
-    [row] = await read_rows(business)
+    [row] = await read_exported_rows(business)
 
     names = ("Customer name", "Customer phone", "Items", "Cash on delivery")
     assert [row[name] for name in names] == ["Lucía Núñez", "\t+59899555014", "\t=1+1", "19.90"]
@@ -34,14 +34,14 @@ async def test_accents_phones_and_formulas_stay_text(business):
 async def test_times_are_local(business):
     await business.create_delivery()
 
-    assert (await read_rows(business))[0]["Created at"] == "2027-03-10 12:00:00"
+    assert (await read_exported_rows(business))[0]["Created at"] == "2027-03-10 12:00:00"
 
 
 async def test_a_billed_delivery_shows_its_invoice(runtime, business):
     delivery = await finish_platform_delivery(runtime, business)
     invoice = (await business.owner.post("/billing/invoices")).json()
 
-    [row] = await read_rows(business)
+    [row] = await read_exported_rows(business)
 
     assert (row["Fee"], row["Invoice"]) == (delivery["feeFinal"], invoice["number"])
 
@@ -50,7 +50,7 @@ async def test_batches_neither_skip_nor_repeat_rows_with_equal_times(business, m
     monkeypatch.setattr(export, "BATCH_SIZE", 2)
     references = [(await business.create_delivery())["reference"] for _ in range(5)]
 
-    assert [row["Reference"] for row in await read_rows(business)] == references
+    assert [row["Reference"] for row in await read_exported_rows(business)] == references
 
 
 async def test_only_the_partners_live_deliveries_of_the_range_are_exported(
@@ -61,11 +61,11 @@ async def test_only_the_partners_live_deliveries_of_the_range_are_exported(
     clock.advance(hours=12)
     await business.create_delivery()
 
-    assert await read_rows(business) == []
+    assert await read_exported_rows(business) == []
 
 
 async def test_an_export_is_audited(runtime, business):
-    await read_rows(business)
+    await read_exported_rows(business)
 
     async with runtime.begin() as uow:
         entry = (await uow.session.scalars(select(AuditEntry))).one()

@@ -39,8 +39,8 @@ def create_job(business, run_dispatch):
 
 
 @pytest.fixture
-def update_partner(business):
-    async def update(**fields):
+def change_settings(business):
+    async def patch_partner(**fields):
         (await business.owner.patch("/partner", json=fields)).raise_for_status()
 
-    return update
+    return patch_partner

@@ -23,9 +23,9 @@ async def test_automation_is_off_by_default(business, rider, run_dispatch, clock
 
 @pytest.mark.parametrize("mode", ["self", "hybrid"])
 async def test_auto_assign_gives_a_new_delivery_to_a_rider_on_shift(
-    business, rider, update_partner, run_dispatch, mode
+    business, rider, change_settings, run_dispatch, mode
 ):
-    await update_partner(autoAssignRiders=True)
+    await change_settings(autoAssignRiders=True)
     await rider.start_shift()
     delivery = await business.create_delivery(mode=mode)
 
@@ -35,9 +35,9 @@ async def test_auto_assign_gives_a_new_delivery_to_a_rider_on_shift(
 
 
 async def test_auto_assign_uses_neither_couriers_nor_riders_off_shift(
-    business, add_courier, update_partner, run_dispatch
+    business, add_courier, change_settings, run_dispatch
 ):
-    await update_partner(autoAssignRiders=True)
+    await change_settings(autoAssignRiders=True)
     await add_courier()
     delivery = await business.create_delivery()
 
@@ -47,9 +47,9 @@ async def test_auto_assign_uses_neither_couriers_nor_riders_off_shift(
 
 
 async def test_auto_assign_leaves_a_later_scheduled_delivery(
-    business, rider, update_partner, run_dispatch, clock
+    business, rider, change_settings, run_dispatch, clock
 ):
-    await update_partner(autoAssignRiders=True)
+    await change_settings(autoAssignRiders=True)
     await rider.start_shift()
     await business.create_delivery(scheduledAt=(clock.now() + timedelta(hours=5)).isoformat())
 
@@ -58,8 +58,8 @@ async def test_auto_assign_leaves_a_later_scheduled_delivery(
     assert await rider.list_stops() == []
 
 
-async def test_audit_log_names_the_auto_assign_rule(business, rider, update_partner, run_dispatch):
-    await update_partner(autoAssignRiders=True)
+async def test_audit_log_names_the_auto_assign_rule(business, rider, change_settings, run_dispatch):
+    await change_settings(autoAssignRiders=True)
     await rider.start_shift()
     delivery = await business.create_delivery()
 
@@ -69,9 +69,9 @@ async def test_audit_log_names_the_auto_assign_rule(business, rider, update_part
 
 
 async def test_auto_assign_racing_a_dispatcher_keeps_the_dispatchers_choice(
-    business, rider, update_partner, run_dispatch
+    business, rider, change_settings, run_dispatch
 ):
-    await update_partner(autoAssignRiders=True)
+    await change_settings(autoAssignRiders=True)
     await rider.start_shift()
     rider_body = {"name": "Chosen Rider", "phone": "+59899000002"}
     assignment = {"riderId": (await business.owner.post("/riders", json=rider_body)).json()["id"]}
@@ -87,9 +87,9 @@ async def test_auto_assign_racing_a_dispatcher_keeps_the_dispatchers_choice(
 
 @pytest.mark.parametrize(("minutes", "expected_fleet"), [(4, "self"), (5, "platform")])
 async def test_auto_handoff_waits_for_the_configured_minutes(
-    business, update_partner, run_dispatch, clock, minutes, expected_fleet
+    business, change_settings, run_dispatch, clock, minutes, expected_fleet
 ):
-    await update_partner(autoHandoffMinutes=5)
+    await change_settings(autoHandoffMinutes=5)
     delivery = await business.create_delivery(mode="hybrid")
 
     clock.advance(minutes=minutes)
@@ -100,9 +100,9 @@ async def test_auto_handoff_waits_for_the_configured_minutes(
 
 @pytest.mark.parametrize(("status", "mode"), [("created", "self"), ("assigned", "hybrid")])
 async def test_auto_handoff_takes_only_unassigned_hybrid_deliveries(
-    business, update_partner, run_dispatch, clock, status, mode
+    business, change_settings, run_dispatch, clock, status, mode
 ):
-    await update_partner(autoHandoffMinutes=5)
+    await change_settings(autoHandoffMinutes=5)
     delivery = await business.create_delivery(status, mode=mode)
 
     clock.advance(minutes=30)
@@ -111,8 +111,10 @@ async def test_auto_handoff_takes_only_unassigned_hybrid_deliveries(
     assert (await business.get_delivery(delivery))["fulfilledBy"] == "self"
 
 
-async def test_audit_log_names_the_auto_handoff_rule(business, update_partner, run_dispatch, clock):
-    await update_partner(autoHandoffMinutes=5)
+async def test_audit_log_names_the_auto_handoff_rule(
+    business, change_settings, run_dispatch, clock
+):
+    await change_settings(autoHandoffMinutes=5)
     delivery = await business.create_delivery(mode="hybrid")
 
     clock.advance(minutes=5)
@@ -122,8 +124,8 @@ async def test_audit_log_names_the_auto_handoff_rule(business, update_partner, r
     assert actors == ["Auto-handoff rule"]
 
 
-async def test_take_back_restarts_the_handoff_delay(business, update_partner, run_dispatch, clock):
-    await update_partner(autoHandoffMinutes=5)
+async def test_take_back_restarts_the_handoff_delay(business, change_settings, run_dispatch, clock):
+    await change_settings(autoHandoffMinutes=5)
     delivery = await business.create_delivery(mode="hybrid")
     clock.advance(minutes=5)
     await run_dispatch()

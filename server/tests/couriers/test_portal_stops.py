@@ -23,8 +23,8 @@ async def test_rider_sees_only_their_own_active_stops(business, other_business, 
     assert [stop["id"] for stop in await rider.list_stops()] == [own_delivery["id"]]
 
 
-async def test_stop_holds_neither_the_tracking_token_nor_the_pin(business, rider, update_partner):
-    await update_partner(requiresDeliveryPin=True)
+async def test_stop_holds_neither_the_tracking_token_nor_the_pin(business, rider, change_settings):
+    await change_settings(requiresDeliveryPin=True)
     delivery = await business.create_delivery("in_transit")
 
     [stop] = await rider.list_stops()
@@ -85,8 +85,8 @@ async def test_rider_cannot_cancel(business, rider):
     assert (await rider.post_status(delivery, "cancelled")).status_code == 409
 
 
-async def test_rider_cannot_override_the_pin(business, rider, update_partner):
-    await update_partner(requiresDeliveryPin=True)
+async def test_rider_cannot_override_the_pin(business, rider, change_settings):
+    await change_settings(requiresDeliveryPin=True)
     delivery = await business.create_delivery("in_transit")
 
     response = await rider.post_status(delivery, "delivered", pinOverrideReason="No phone")

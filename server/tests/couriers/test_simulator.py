@@ -6,9 +6,9 @@ from sqlalchemy import update
 from dev.simulator.orders import MIN_ASSIGNED_COUNT, add_order_if_needed
 from dev.simulator.riders import STEP_INTERVAL, load_simulated_riders
 from dev.simulator.tokens import derive_portal_token
-from dropline.billing.models import Subscription
 from dropline.core.crypto import hash_token
 from dropline.riders.models import Rider
+from tests.support.database import update_subscription
 
 STEP_COUNT = 40
 
@@ -31,9 +31,9 @@ async def supply_order(runtime, business):
 
 
 async def test_simulated_rider_delivers_through_the_portal(
-    business, simulated_rider, update_partner, clock
+    business, simulated_rider, change_settings, clock
 ):
-    await update_partner(requiresDeliveryPin=True)
+    await change_settings(requiresDeliveryPin=True)
     delivery = await business.create_delivery("assigned", dropLat=-34.9115, dropLng=-56.164)
 
     for _ in range(STEP_COUNT):
@@ -61,7 +61,6 @@ async def test_busy_demo_gets_no_order(runtime, business):
 
 
 async def test_simulator_leaves_half_of_the_quota(runtime, business):
-    async with runtime.begin() as uow:
-        await uow.session.execute(update(Subscription).values(used_deliveries=50))
+    await update_subscription(runtime, business, used_deliveries=50)
 
     assert await supply_order(runtime, business) == 0

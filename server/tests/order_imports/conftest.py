@@ -1,10 +1,9 @@
 import pytest
-from sqlalchemy import update
 
-from dropline.billing.models import Subscription
 from dropline.core.geometry import Point
 from dropline.geo.pins import remember_pin
 from tests.support.business import DROP_OFF
+from tests.support.database import update_subscription
 from tests.support.store_orders import KNOWN_ADDRESS, Store
 
 
@@ -40,8 +39,7 @@ async def woocommerce(connect_store):
 @pytest.fixture
 def set_delivery_limit(business, runtime):
     async def set_limit(limit):
-        async with runtime.begin() as uow:
-            await uow.session.execute(update(Subscription).values(monthly_delivery_limit=limit))
+        await update_subscription(runtime, business, monthly_delivery_limit=limit)
 
     return set_limit
 

@@ -5,6 +5,7 @@ import pytest
 
 from dropline.order_imports import conversion
 from dropline.order_imports.stores import events
+from tests.support.billing import list_alert_kinds
 from tests.support.store_orders import (
     build_shopify_order,
     build_woocommerce_order,
@@ -14,12 +15,6 @@ from tests.support.store_orders import (
 )
 
 LATER = "2027-03-10T14:05:00"
-
-
-async def list_alert_kinds(business):
-    return [
-        item["kind"] for item in (await business.dispatcher.get("/notifications")).json()["items"]
-    ]
 
 
 async def test_order_becomes_a_delivery(business, shopify):
@@ -128,7 +123,7 @@ async def test_cancellation_after_pickup_alerts_once(business, shopify):
         await shopify.send_order(build_shopify_order(cancelled_at="2027-03-10T11:20:00-03:00"))
 
     assert (await business.get_delivery(delivery))["status"] == "picked_up"
-    assert await list_alert_kinds(business) == ["order_cancelled"]
+    assert await list_alert_kinds(business.dispatcher) == ["order_cancelled"]
 
 
 async def test_cancellation_removes_an_order_from_review(business, shopify):
@@ -190,7 +185,7 @@ async def test_order_that_needs_review_alerts_once(business, shopify):
     for _ in range(2):
         await shopify.send_order(build_shopify_order({"phone": None}))
 
-    assert await list_alert_kinds(business) == ["order_needs_review"]
+    assert await list_alert_kinds(business.dispatcher) == ["order_needs_review"]
 
 
 async def test_periodic_job_applies_the_event_of_a_killed_process(

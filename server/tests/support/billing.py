@@ -2,10 +2,10 @@
 
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import select
 
 from dropline.auth.caller import Caller
-from dropline.billing.models import Invoice, Subscription
+from dropline.billing.models import Invoice
 from dropline.billing.payments import close_invoice
 from dropline.deliveries.assignment import set_assignee
 from dropline.deliveries.queries import lock_delivery
@@ -13,6 +13,7 @@ from dropline.deliveries.requests import StatusChange
 from dropline.deliveries.transitions import change_status
 from dropline.riders.models import Rider
 from tests.support.business import STATUS_FIELDS, STATUS_PATHS
+from tests.support.database import update_subscription
 
 
 async def get_billing(business):
@@ -37,12 +38,7 @@ async def list_alert_kinds(client):
 
 
 async def set_used_deliveries(runtime, business, count):
-    async with runtime.begin() as uow:
-        await uow.session.execute(
-            update(Subscription)
-            .where(Subscription.partner_id == business.partner.id)
-            .values(used_deliveries=count)
-        )
+    await update_subscription(runtime, business, used_deliveries=count)
 
 
 async def close_open_invoices(runtime, status="paid"):

@@ -2,14 +2,14 @@ import itertools
 
 import pytest
 from aiohttp.test_utils import TestServer
-from sqlalchemy import update
 
 from dev.webhook_receiver import WebhookReceiver
-from dropline.billing.models import PlanId, Subscription
+from dropline.billing.models import PlanId
 from dropline.core.destinations import DestinationPolicy
 from dropline.webhooks.outbox import SEND_JOB
 from dropline.webhooks.outcomes import RETRY_DELAYS
 from dropline.webhooks.sender import get_sender
+from tests.support.database import update_subscription
 from tests.support.webhooks import Webhook, create_fake_resolver
 
 
@@ -63,8 +63,7 @@ def send_due_webhooks(sender, run_job):
 
 @pytest.fixture
 async def create_webhook(business, runtime, receiver, receiver_server, sender):
-    async with runtime.begin() as uow:
-        await uow.session.execute(update(Subscription).values(plan_id=PlanId.ENTERPRISE))
+    await update_subscription(runtime, business, plan_id=PlanId.ENTERPRISE)
     names = map(str, itertools.count())
 
     async def create(*events, **fields):
