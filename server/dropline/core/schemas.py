@@ -33,6 +33,8 @@ class Schema(BaseModel):
         serialize_by_alias=True,
         from_attributes=True,
         json_schema_serialization_defaults_required=True,
+        # Input values hold phone numbers and must stay out of logged exceptions.
+        hide_input_in_errors=True,
     )
 
 

@@ -4,10 +4,12 @@ import logging
 import pytest
 import structlog
 from prometheus_client import REGISTRY
+from pydantic import ValidationError
 
 from dropline.core import middleware
 from dropline.metrics import OutboxCollector
 from dropline.production import load_production_settings
+from dropline.riders.schemas import RiderCreate
 
 ENVIRONMENT = {
     "DATABASE_URL": "postgresql://localhost/dropline",
@@ -94,3 +96,10 @@ async def test_outbox_age_is_the_wait_of_the_oldest_due_webhook(settings, busine
 
 async def test_metrics_are_not_served_on_the_public_port(anonymous_client):
     assert (await anonymous_client.get("/metrics")).status_code == 404
+
+
+def test_logged_validation_error_holds_no_input_value():
+    with pytest.raises(ValidationError) as error:
+        RiderCreate.model_validate({"name": "Ana", "phone": "099555014x"})
+
+    assert "099555014" not in str(error.value)
