@@ -2,6 +2,7 @@
 
 from dropline.auth.caller import Caller
 from dropline.core.errors import InvalidInputError
+from dropline.core.geometry import Point
 from dropline.core.runtime import UnitOfWork
 from dropline.deliveries import counter, estimates, planning
 from dropline.deliveries.actions import DeliveryAction, check_action
@@ -12,6 +13,7 @@ from dropline.deliveries.events import DeliveryEventType
 from dropline.deliveries.models import Delivery, DeliveryStatus
 from dropline.deliveries.presentation import to_delivery_data
 from dropline.deliveries.requests import DeliveryUpdate
+from dropline.deliveries.schemas import DeliveryData
 from dropline.deliveries.search import build_search_text
 from dropline.geo.pins import remember_pin
 from dropline.locations.errors import LocationNotFoundError
@@ -44,8 +46,8 @@ async def update_delivery(
             delivery.reference, delivery.customer_phone, caller.partner.country
         )
         await save_delivery(uow, caller, delivery, DeliveryEventType.UPDATED, before=before)
-        if caller.member and request.drop_lat is not None and not delivery.is_test:
-            await remember_pin(uow, caller.partner.id, delivery.drop_address, delivery.drop_off)
+        if caller.member and request.drop_lat is not None:
+            await _remember_changed_pin(uow, delivery, before)
     if rider:
         await set_assignee(uow, caller, delivery, rider)
 
@@ -130,3 +132,10 @@ async def _update_reference(
     if await counter.find_used_references(uow, caller, [reference], is_test=delivery.is_test):
         raise DuplicateReferenceError.for_reference(reference)
     delivery.reference = reference
+
+
+async def _remember_changed_pin(uow: UnitOfWork, delivery: Delivery, before: DeliveryData) -> None:
+    """An edit that only repeats the drop-off must not replace a pin that was corrected since."""
+    previous_pin = (before.drop_address, Point(before.drop_lat, before.drop_lng))
+    if (delivery.drop_address, delivery.drop_off) != previous_pin and not delivery.is_test:
+        await remember_pin(uow, delivery.partner_id, delivery.drop_address, delivery.drop_off)

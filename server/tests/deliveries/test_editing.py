@@ -1,4 +1,5 @@
 from dropline.audit.models import AuditEntry
+from tests.support.business import DROP_OFF
 from tests.support.database import read_rows
 from tests.support.problems import get_error_fields, get_status_and_code
 
@@ -140,3 +141,12 @@ async def test_edit_can_assign_a_rider(business):
     response = await patch_delivery(business, delivery, size="L", riderId=str(business.rider.id))
 
     assert (response.json()["size"], response.json()["status"]) == ("L", "assigned")
+
+
+async def test_edit_that_repeats_the_drop_off_keeps_a_newer_pin(business):
+    delivery = await business.create_delivery()
+    await business.create_delivery(dropLat=-34.9)
+
+    (await patch_delivery(business, delivery, size="L", **DROP_OFF)).raise_for_status()
+
+    assert (await business.create_delivery(dropLat=None, dropLng=None))["dropLat"] == -34.9
