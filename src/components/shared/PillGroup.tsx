@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { colors, radii, sizes, spacing, tones } from '../../theme';
 import { AppText } from './AppText';
 import type { ChoiceProps } from './option.types';
@@ -21,6 +22,7 @@ export function PillGroup<Value extends string>({
   wraps = false,
   isCompact = false,
 }: PillGroupProps<Value>) {
+  const isNarrow = useIsNarrowWindow();
   const selectedStyle = isCompact ? styles.selectedCompactPill : styles.selectedPill;
   const selectedColor = isCompact ? colors.link : colors.textInverse;
   const pills = (
@@ -40,7 +42,12 @@ export function PillGroup<Value extends string>({
             style={styles.target}
           >
             <View
-              style={[styles.pill, isCompact && styles.compactPill, isSelected && selectedStyle]}
+              style={[
+                styles.pill,
+                isNarrow && styles.narrowPill,
+                isCompact && styles.compactPill,
+                isSelected && selectedStyle,
+              ]}
             >
               <AppText
                 variant={isCompact ? 'captionStrong' : 'bodyStrong'}
@@ -83,6 +90,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: tones.neutral.background,
   },
+  narrowPill: { paddingHorizontal: 10 },
   compactPill: {
     paddingVertical: 6,
     paddingHorizontal: spacing.md,
