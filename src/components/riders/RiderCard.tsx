@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import type { RiderResponse } from '../../services/api/generated/endpoints.schemas';
 import { colors, spacing, type Tone } from '../../theme';
+import { formatPhone } from '../../utils/phone';
 import { formatQuantity } from '../../utils/text';
 import { formatRelativeTime } from '../../utils/time';
 import { AppText, Avatar, Card, Chip, Divider, Row } from '../shared';
@@ -43,12 +44,14 @@ export function RiderCard({ rider, onPress }: RiderCardProps) {
       <Row gap="md">
         <Avatar name={rider.name} size={44} tone={rider.active ? 'accent' : 'neutral'} />
         <View style={styles.identity}>
-          <AppText variant="subheading" numberOfLines={2}>
-            {rider.name}
-          </AppText>
-          <AppText isMuted>{rider.phone}</AppText>
+          <Row>
+            <AppText variant="subheading" numberOfLines={2} style={styles.name}>
+              {rider.name}
+            </AppText>
+            <Chip hasDot {...getShiftState(rider)} />
+          </Row>
+          <AppText isMuted>{formatPhone(rider.phone)}</AppText>
         </View>
-        <Chip hasDot {...getShiftState(rider)} />
       </Row>
       <Divider />
       <Row isSpread wraps>
@@ -74,4 +77,5 @@ export function RiderCard({ rider, onPress }: RiderCardProps) {
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   identity: { flex: 1 },
+  name: { flex: 1 },
 });

@@ -6,6 +6,7 @@ import { useAppNavigation } from '../../../navigation/hooks';
 import type { DeliveryResponse } from '../../../services/api/generated/endpoints.schemas';
 import { MODE_LABELS, SIZE_LABELS, SOURCE_LABELS } from '../../../utils/deliveryLabels';
 import { formatMoney, isPositiveAmount } from '../../../utils/money';
+import { formatPhone } from '../../../utils/phone';
 import { formatDistance } from '../../../utils/text';
 import { formatDateTime } from '../../../utils/time';
 import { DetailRow, ListRow, RowGroup, SectionTitle } from '../../shared';
@@ -24,7 +25,7 @@ function getFacts(delivery: DeliveryResponse, timeZone: string): Record<string, 
     'Failure note': delivery.failNote,
     Items: delivery.itemsNote,
     'Parcel size': SIZE_LABELS[delivery.size],
-    'Customer phone': delivery.customerPhone,
+    'Customer phone': formatPhone(delivery.customerPhone),
     Pickup: `${delivery.pickupLabel}\n${delivery.pickupAddress}`,
     Distance: formatDistance(delivery.distanceKm),
     'Scheduled for': scheduledAt && formatDateTime(scheduledAt, timeZone),
