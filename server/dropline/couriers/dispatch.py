@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, and_, exists, select
+from sqlalchemy import ColumnElement, and_, exists, or_, select
 
 from dropline.auth.caller import Caller
 from dropline.core.runtime import UnitOfWork
@@ -49,15 +49,21 @@ async def decline_job(uow: UnitOfWork, caller: Caller, delivery: Delivery) -> No
 
 async def _release_job(uow: UnitOfWork, caller: Caller, delivery: Delivery) -> None:
     # The time without a courier, which the alert measures, starts again.
-    delivery.dispatch_at = uow.now()
+    delivery.dispatch_at = max(delivery.dispatch_at, uow.now())
     await set_assignee(uow, caller, delivery, None)
 
 
-def _match_abandoned_jobs(uow: UnitOfWork) -> ColumnElement[bool]:
+def _match_releasable_jobs(uow: UnitOfWork) -> ColumnElement[bool]:
+    is_postponed = and_(Delivery.scheduled_at.is_not(None), Delivery.dispatch_at > uow.now())
+    is_courier_off_shift = Delivery.assignee_id.in_(
+        select(Rider.id).where(IS_COURIER, ~IS_ON_SHIFT)
+    )
     return and_(
         IS_ACTIVE_AND_LIVE,
         match_statuses(BEFORE_PICKUP_STATUSES),
-        Delivery.assignee_id.in_(select(Rider.id).where(IS_COURIER, ~IS_ON_SHIFT)),
+        Delivery.fulfilled_by == FulfilledBy.PLATFORM,
+        Delivery.assignee_id.is_not(None),
+        or_(is_postponed, is_courier_off_shift),
     )
 
 
@@ -92,6 +98,6 @@ async def _alert_dispatchers(uow: UnitOfWork, caller: Caller, delivery: Delivery
     await notify_members(uow, caller.partner, alert)
 
 
-RELEASE_RULE = Rule(DISPATCH_ACTOR, _match_abandoned_jobs, _release_job)
+RELEASE_RULE = Rule(DISPATCH_ACTOR, _match_releasable_jobs, _release_job)
 COURIER_ASSIGNMENT_RULE = Rule(DISPATCH_ACTOR, _match_due_jobs, assign_best_candidate)
 NO_COURIER_ALERT_RULE = Rule(DISPATCH_ACTOR, _match_overdue_jobs, _alert_dispatchers)

@@ -118,6 +118,19 @@ async def test_scheduled_job_is_dispatched_in_time_for_its_eta(
     assert await get_courier_name(business, job) == "Test Courier"
 
 
+async def test_postponed_job_returns_to_the_queue_until_its_dispatch_time(
+    business, add_courier, create_job, run_dispatch, clock
+):
+    courier = await add_courier()
+    job = await create_job()
+    edit = {"version": job["version"], "scheduledAt": (clock.now() + timedelta(days=1)).isoformat()}
+    (await business.owner.patch(f"/deliveries/{job['id']}", json=edit)).raise_for_status()
+
+    await run_dispatch()
+
+    assert await courier.list_stops() == []
+
+
 async def test_declined_job_goes_to_the_next_courier(
     business, add_courier, create_job, run_queued_jobs, runtime
 ):
