@@ -19,7 +19,7 @@ from tests.support.portal import open_courier_portal, open_rider_portal
 from tests.support.store_orders import Store, build_shopify_order
 
 WRITE_COUNT = 300
-PROGRESS_STATUSES = ["picked_up", "in_transit", "delivered", "failed"]
+NEXT_STATUSES = {"assigned": "picked_up", "picked_up": "in_transit", "in_transit": "delivered"}
 CSV_HEADER = "Order number,Customer name,Phone,Address,Latitude,Longitude"
 
 
@@ -80,7 +80,7 @@ async def dispatcher_writes(business, live_key_client, delivery_ids, generator):
         return {"action": action, "deliveryIds": generator.sample(delivery_ids, 3), **pick_rider()}
 
     def build_status_body():
-        status = generator.choice([*PROGRESS_STATUSES, "cancelled"])
+        status = generator.choice([*NEXT_STATUSES.values(), "failed", "cancelled"])
         return {"status": status, **STATUS_FIELDS.get(status, {})}
 
     return [
@@ -110,7 +110,8 @@ async def portal_writes(runtime, create_client, business, generator, run_job):
 
     async def change_stop_status(portal):
         if stops := await portal.list_stops():
-            await portal.post_status(generator.choice(stops), generator.choice(PROGRESS_STATUSES))
+            stop = generator.choice(stops)
+            await portal.post_status(stop, NEXT_STATUSES[stop["status"]])
 
     async def decline_stop():
         if stops := await courier.list_stops():
