@@ -33,6 +33,7 @@ class DeliveryData(Schema):
     """A delivery, as webhooks carry it."""
 
     id: UUID
+    partner_id: UUID
     reference: str = Field(examples=["1048"])
     version: int = Field(description="Increases with every change.")
     status: DeliveryStatus

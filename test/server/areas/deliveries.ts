@@ -29,6 +29,7 @@ function createDelivery(index: number, overrides: Partial<DeliveryDetail>): Deli
   const createdAt = addMinutesToNow(-5);
   return {
     id: `delivery-${index}`,
+    partnerId: 'partner-1',
     reference: String(1000 + index),
     version: 1,
     status: 'created',
