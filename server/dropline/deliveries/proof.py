@@ -2,6 +2,7 @@
 
 import asyncio
 import io
+from concurrent.futures import ThreadPoolExecutor
 from typing import BinaryIO
 
 from fastapi import UploadFile
@@ -17,12 +18,16 @@ from dropline.deliveries.errors import InvalidPhotoError
 from dropline.deliveries.events import DeliveryEventType
 from dropline.deliveries.models import Delivery
 from dropline.deliveries.presentation import to_delivery_data
+from dropline.deliveries.queries import lock_delivery
 
 MAX_PHOTO_BYTES = 15 * MEGABYTE
 MAX_PHOTO_PIXELS = 50_000_000
 STORED_PHOTO_SIZE = (1600, 1600)
 PHOTO_FORMATS = ("JPEG", "PNG", "WEBP")
 PIXEL_LIMIT_MESSAGE = "file exceeds the limit of 50 megapixels"
+
+# One photo at a time, since decoding 50 megapixels takes hundreds of megabytes.
+photo_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="photo-encoder")
 
 
 async def attach_proof_photo(
@@ -32,7 +37,14 @@ async def attach_proof_photo(
     check_action(delivery, caller, DeliveryAction.DELIVER)
     if (file.size or 0) > MAX_PHOTO_BYTES:
         raise PayloadTooLargeError("file exceeds the limit of 15 MB", field="file")
-    photo = await asyncio.to_thread(_reencode_photo, file.file)
+
+    # Releases the lock and the connection while the photo waits for the executor.
+    await uow.commit()
+    loop = asyncio.get_running_loop()
+    photo = await loop.run_in_executor(photo_executor, _reencode_photo, file.file)
+    delivery = await lock_delivery(uow, caller, delivery.id)
+    check_action(delivery, caller, DeliveryAction.DELIVER)
+
     key = f"{delivery.partner_id}/proof-photos/{delivery.id}.jpg"
     await uow.runtime.storage.write_file(key, photo)
 
@@ -60,6 +72,8 @@ def _reencode_photo(source: BinaryIO) -> bytes:
         image = Image.open(source, formats=PHOTO_FORMATS)
         if image.width * image.height > MAX_PHOTO_PIXELS:
             raise PayloadTooLargeError(PIXEL_LIMIT_MESSAGE, field="file")
+        # Decodes a JPEG at a fraction of its size.
+        image.draft("RGB", STORED_PHOTO_SIZE)
         image.thumbnail(STORED_PHOTO_SIZE)
         upright_image = ImageOps.exif_transpose(image).convert("RGB")
     except Image.DecompressionBombError as error:

@@ -1,8 +1,11 @@
+import asyncio
 import io
+import threading
 
 import pytest
 from PIL import ExifTags, Image
 
+from tests.support.database import record_connection_counts
 from tests.support.problems import get_status_and_code
 
 
@@ -79,3 +82,26 @@ async def test_photo_above_50_megapixels_is_refused(upload_photo):
 
     assert response.status_code == 413
     assert "50 megapixels" in response.json()["detail"]
+
+
+async def test_no_connection_is_held_while_a_photo_is_encoded(runtime, upload_photo, monkeypatch):
+    connection_counts = record_connection_counts(runtime, monkeypatch, Image, "open")
+
+    await upload_photo(create_sideways_photo())
+
+    assert connection_counts == [0]
+
+
+async def test_concurrent_photos_are_decoded_by_one_thread(upload_photo, monkeypatch):
+    photo = encode_image(Image.new("RGB", (2000, 2000)), "PNG")
+    open_image, thread_ids = Image.open, set()
+
+    def record_thread_and_open(*arguments, **options):
+        thread_ids.add(threading.get_ident())
+        return open_image(*arguments, **options)
+
+    monkeypatch.setattr(Image, "open", record_thread_and_open)
+
+    await asyncio.gather(*(upload_photo(photo) for _ in range(3)))
+
+    assert len(thread_ids) == 1

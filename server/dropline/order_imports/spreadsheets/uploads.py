@@ -1,4 +1,5 @@
 import asyncio
+from concurrent.futures import ThreadPoolExecutor
 
 from pydantic import TypeAdapter, ValidationError
 
@@ -17,6 +18,9 @@ from dropline.order_imports.spreadsheets.schemas import (
 
 MAPPING_ADAPTER = TypeAdapter(ColumnMapping)
 
+# One file at a time, since the cells of a 10 MB file can take hundreds of megabytes.
+csv_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="csv-reader")
+
 
 async def read_upload(uow: UnitOfWork, caller: Caller, upload: CsvUpload) -> OrderFile:
     try:
@@ -26,11 +30,14 @@ async def read_upload(uow: UnitOfWork, caller: Caller, upload: CsvUpload) -> Ord
         raise InvalidInputError.for_field("mapping", "invalid_mapping", message) from error
     # Returns the connection to the pool, since a large file takes seconds to parse.
     await uow.commit()
-    return await asyncio.to_thread(
-        read_order_file,
-        await upload.file.read(MAX_FILE_BYTES + 1),
-        caller.partner,
-        mapping=mapping,
-        date_order=upload.date_order,
-        decimal_mark=upload.decimal_mark,
-    )
+
+    def read_file() -> OrderFile:
+        return read_order_file(
+            upload.file.file.read(MAX_FILE_BYTES + 1),
+            caller.partner,
+            mapping=mapping,
+            date_order=upload.date_order,
+            decimal_mark=upload.decimal_mark,
+        )
+
+    return await asyncio.get_running_loop().run_in_executor(csv_executor, read_file)
