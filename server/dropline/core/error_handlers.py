@@ -43,6 +43,10 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(request: Request, error: RequestValidationError) -> Response:
+        # FastAPI passes on the raw bytes of a body whose media type is not JSON.
+        if isinstance(error.body, bytes):
+            detail = "The body must be JSON, sent with the header Content-Type: application/json"
+            return create_problem_response(request, MalformedRequestError(detail))
         first_error = error.errors()[0]
         if first_error["type"] == "json_invalid":
             detail = (
@@ -54,7 +58,10 @@ def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(HTTPException)
     async def handle_http_error(request: Request, error: HTTPException) -> Response:
         error_class = ERRORS_BY_STATUS.get(error.status_code, MalformedRequestError)
-        return create_problem_response(request, error_class(error.detail, headers=error.headers))
+        detail = error.detail
+        if error_class in (NotFoundError, MethodNotAllowedError):
+            detail = f"There is no route {request.method} {request.url.path}. See /docs"
+        return create_problem_response(request, error_class(detail, headers=error.headers))
 
     @app.exception_handler(sqlalchemy.exc.IntegrityError)
     async def handle_integrity_error(

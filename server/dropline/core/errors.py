@@ -112,7 +112,9 @@ class InvalidInputError(ApiError):
     def from_pydantic(cls, details: Sequence[Mapping[str, Any]]) -> "InvalidInputError":
         errors = [
             FieldError(
-                field=_format_field_path(item["loc"]), code=item["type"], message=item["msg"]
+                field=_format_field_path(item["loc"]),
+                code=item["type"],
+                message=_format_message(item),
             )
             for item in details[:MAX_FIELD_ERRORS]
         ]
@@ -146,3 +148,7 @@ def _format_field_path(location: Sequence[str | int]) -> str:
         location = location[1:]
     # An unknown field's name is the client's text, and a batch stores its errors in PostgreSQL.
     return ".".join(map(str, location)).replace("\x00", "\ufffd") or "body"
+
+
+def _format_message(detail: Mapping[str, Any]) -> str:
+    return "Unknown field" if detail["type"] == "extra_forbidden" else str(detail["msg"])

@@ -65,3 +65,22 @@ async def test_cursor_outside_its_column_type_is_refused(business):
     response = await business.owner.get("/billing/invoices", params={"cursor": cursor})
 
     assert get_status_and_code(response) == (422, "validation_failed")
+
+
+async def test_unknown_route_names_the_method_and_path(anonymous_client):
+    response = await anonymous_client.get("/v1/deliveries")
+
+    assert "GET /v1/deliveries" in response.json()["detail"]
+
+
+async def test_form_encoded_body_names_the_required_content_type(business):
+    response = await business.owner.post("/deliveries", data={"customerName": "Ana"})
+
+    assert get_status_and_code(response) == (400, "malformed_request")
+    assert "Content-Type: application/json" in response.json()["detail"]
+
+
+async def test_unknown_field_is_named(business):
+    response = await business.post_delivery(itemNote="Soup")
+
+    assert response.json()["detail"] == "itemNote: Unknown field"
