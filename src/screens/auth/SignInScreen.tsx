@@ -109,15 +109,17 @@ export function SignInScreen() {
               }
             />
           </View>
-          <Button
-            label="Sign in"
-            onPress={submitForm}
-            isLoading={form.formState.isSubmitting}
-            requiresNetwork
-          />
+          <View style={styles.submit}>
+            <FormError control={form.control} />
+            {unverifiedSignup && <UnverifiedEmailNotice {...unverifiedSignup} />}
+            <Button
+              label="Sign in"
+              onPress={submitForm}
+              isLoading={form.formState.isSubmitting}
+              requiresNetwork
+            />
+          </View>
         </View>
-        <FormError control={form.control} />
-        {unverifiedSignup && <UnverifiedEmailNotice {...unverifiedSignup} />}
         <View style={styles.links}>
           <TextLink
             prompt="New here?"
@@ -137,6 +139,7 @@ export function SignInScreen() {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.sm },
+  submit: { gap: spacing.md },
   logo: { flexGrow: 1, justifyContent: 'center', minHeight: 72, maxHeight: 144 },
   heading: { gap: spacing.sm, marginBottom: spacing.sm },
   forgotPassword: { alignItems: 'flex-end', marginVertical: spacing.xs },
