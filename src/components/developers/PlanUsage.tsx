@@ -13,11 +13,7 @@ export function PlanUsage({ usedCount, limit, noun }: PlanUsageProps) {
   const usage = `${usedCount} of ${formatQuantity(limit, noun)} on your plan`;
 
   if (usedCount < limit) {
-    return (
-      <AppText variant="caption" isMuted align="center">
-        {usage}
-      </AppText>
-    );
+    return <AppText isMuted>{usage}</AppText>;
   }
   return (
     <Notice message={usage} actionLabel="Upgrade" onPress={() => navigation.navigate('Billing')} />
