@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useTimeZone } from '../../hooks/useSession';
 import type {
   PlanOption,
@@ -22,6 +23,7 @@ interface PlanCardProps {
 
 export function PlanCard({ plan, subscription, isSuggested, onChoose }: PlanCardProps) {
   const timeZone = useTimeZone();
+  const isNarrow = useIsNarrowWindow();
   const isCurrent = plan.change === 'none';
   const isScheduled = plan.id === subscription.nextPlan?.id;
   const allowances = [
@@ -32,7 +34,7 @@ export function PlanCard({ plan, subscription, isSuggested, onChoose }: PlanCard
   return (
     <Card style={[styles.card, isCurrent && styles.currentCard]}>
       <Row isSpread wraps>
-        <Row>
+        <Row style={isNarrow && styles.fullWidth}>
           <AppText role="heading" variant="heading">
             {plan.name}
           </AppText>
@@ -91,6 +93,7 @@ export function PlanCard({ plan, subscription, isSuggested, onChoose }: PlanCard
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   currentCard: { borderColor: colors.brand },
+  fullWidth: { width: '100%' },
   allowances: { gap: spacing.xs },
   allowance: { flex: 1 },
 });

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useSession } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/hooks';
 import { countFilters, useDeliveryFiltersStore } from '../../store/deliveryFilters.store';
@@ -17,6 +18,7 @@ import { DeliveryFilterSheet } from './DeliveryFilterSheet';
 export function DeliveriesHeader() {
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrowWindow();
   const isFocused = useIsFocused();
   const { partner } = useSession();
   const searchText = useDeliveryFiltersStore(state => state.searchText);
@@ -27,7 +29,9 @@ export function DeliveriesHeader() {
     <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
       {isFocused && <StatusBar barStyle="light-content" />}
       <Row>
-        <Avatar name={partner.name} size={sizes.touchTarget} backgroundColor={colors.surface} />
+        {!isNarrow && (
+          <Avatar name={partner.name} size={sizes.touchTarget} backgroundColor={colors.surface} />
+        )}
         <View style={styles.titles}>
           <AppText variant="caption" color={colors.textInverse} numberOfLines={1}>
             {partner.name}
