@@ -54,7 +54,10 @@ class CeleryJobQueue:
 
     def __init__(self, settings: Settings) -> None:
         self._celery = create_celery(settings)
-        self._celery.conf.broker_transport_options["max_retries"] = 1
+        # Without socket_timeout, an unresponsive Redis blocks the thread, and so close(), forever.
+        self._celery.conf.broker_transport_options.update(
+            max_retries=1, socket_timeout=BROKER_TIMEOUT_SECONDS
+        )
         self._executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="job-publisher")
         self._lock = threading.Lock()
         self._pending_requests: set[JobRequest] = set()
