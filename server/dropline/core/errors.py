@@ -146,9 +146,13 @@ REQUEST_PARTS = {"body", "query", "path", "header"}
 def _format_field_path(location: Sequence[str | int]) -> str:
     if len(location) > 1 and location[0] in REQUEST_PARTS:
         location = location[1:]
-    # An unknown field's name is the client's text, and a batch stores its errors in PostgreSQL.
-    return ".".join(map(str, location)).replace("\x00", "\ufffd") or "body"
+    return _replace_nul(".".join(map(str, location))) or "body"
 
 
 def _format_message(detail: Mapping[str, Any]) -> str:
-    return "Unknown field" if detail["type"] == "extra_forbidden" else str(detail["msg"])
+    return "Unknown field" if detail["type"] == "extra_forbidden" else _replace_nul(detail["msg"])
+
+
+def _replace_nul(text: str) -> str:
+    """An error can quote the client's text, and a batch stores its errors in PostgreSQL."""
+    return text.replace("\x00", "\ufffd")
