@@ -14,6 +14,14 @@ test('a rider shows the shift state and the load', async () => {
   expect(screen.getByText('2 active deliveries')).toBeVisible();
 });
 
+test('a rider without a portal link is active, not off shift', async () => {
+  server.areas.riders.items = [buildRider({ hasPortalLink: false })];
+
+  await renderApp({ tab: 'Riders' });
+
+  expect(await screen.findByText('Active')).toBeVisible();
+});
+
 test('riders on shift come first and inactive riders last', async () => {
   server.areas.riders.items = [
     buildRider({ id: 'rider-1', name: 'Rider A', active: false }),
