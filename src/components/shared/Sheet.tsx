@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useEffect, type ReactNode } from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -62,6 +63,8 @@ export function Sheet({
   const scrimStyle = useAnimatedStyle(() => ({ opacity: 1 - offset.value / windowHeight }));
 
   useEffect(() => {
+    // KeyboardAvoidingView does not notice a keyboard that was open before it mounted.
+    Keyboard.dismiss();
     offset.set(withTiming(0, SLIDE_TIMING));
   }, [offset]);
 
