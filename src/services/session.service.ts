@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { useSessionStore } from '../store/session.store';
 import { showToast } from '../utils/toast';
-import { configureApiClient, getApiTokens, setApiTokens } from './api/client';
+import { abortPendingRequests, configureApiClient, getApiTokens, setApiTokens } from './api/client';
 import { getSession, logOut } from './api/generated/endpoints';
 import type { AuthTokens, TokenStorage } from './device.types';
 import { closeOfflineCache, openOfflineCache } from './query/offlineCache';
@@ -49,8 +49,6 @@ export async function startSession(tokenStorage: TokenStorage, tokens: AuthToken
   try {
     const session = await getSession();
     await tokenStorage.saveTokens(tokens);
-    // A write that finished after the last sign-out can have cached the previous member's data.
-    closeOfflineCache();
     await openOfflineCache(session.member.id);
     await storeSession(session);
   } catch (error) {
@@ -85,6 +83,8 @@ export async function reloadSession(): Promise<Session> {
 /** Drops the session from memory and keeps what is stored. */
 export function unloadSession(): void {
   setApiTokens(null);
+  // A late response would put this member's data into the next member's cache.
+  abortPendingRequests();
   useSessionStore.setState({ session: null });
   closeOfflineCache();
 }

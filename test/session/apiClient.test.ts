@@ -2,6 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 
 import {
+  abortPendingRequests,
   configureApiClient,
   getApiTokens,
   sendRequest,
@@ -105,4 +106,14 @@ test('a problem document becomes an error with its code and fields', async () =>
     code: 'validation_failed',
     fieldErrors: errors,
   });
+});
+
+test('an aborted request does not take the app offline', async () => {
+  server.hangRoute('GET /session');
+  const request = requestSession();
+
+  abortPendingRequests();
+
+  await expect(request).rejects.toThrow();
+  expect(onlineManager.isOnline()).toBe(true);
 });

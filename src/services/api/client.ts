@@ -4,7 +4,7 @@ import type { AuthTokens } from '../device.types';
 import { convertRequestError, hasErrorStatus } from './apiError';
 import { reportServerReachable, reportServerUnreachable } from './connectivity';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 const UPLOAD_TIMEOUT_MS = 120_000;
 
 export interface ApiClientOptions {
@@ -16,6 +16,8 @@ export interface ApiClientOptions {
 
 // FastAPI expects repeated query keys without brackets.
 const httpClient = axios.create({ paramsSerializer: { indexes: null } });
+
+const pendingRequests = new Set<AbortController>();
 
 let clientOptions: ApiClientOptions | null = null;
 let currentTokens: AuthTokens | null = null;
@@ -35,22 +37,31 @@ export function setApiTokens(tokens: AuthTokens | null): void {
   currentTokens = tokens;
 }
 
+export function abortPendingRequests(): void {
+  pendingRequests.forEach(controller => controller.abort());
+}
+
 async function sendOnce<Result>(config: AxiosRequestConfig, accessToken?: string): Promise<Result> {
   const authorization = accessToken ? { Authorization: `Bearer ${accessToken}` } : {};
+  const controller = new AbortController();
+  pendingRequests.add(controller);
   try {
     const response = await httpClient.request<Result>({
       ...(config.data instanceof FormData && { timeout: UPLOAD_TIMEOUT_MS }),
       ...config,
       headers: { ...config.headers, ...authorization },
+      signal: controller.signal,
     });
     reportServerReachable();
     return response.data;
   } catch (requestError) {
     const error = convertRequestError(requestError);
-    if (hasErrorStatus(error, 0)) {
+    if (hasErrorStatus(error, 0) && !controller.signal.aborted) {
       reportServerUnreachable(() => httpClient.get('/health', { validateStatus: null }));
     }
     throw error;
+  } finally {
+    pendingRequests.delete(controller);
   }
 }
 
