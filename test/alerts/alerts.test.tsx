@@ -52,7 +52,7 @@ test('Mark all read leaves no unread alert', async () => {
 
   await user.press(await screen.findByRole('button', { name: 'Mark all read' }));
 
-  await waitFor(() => expect(screen.queryByLabelText(/^Unread/)).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText(/^Unread/)).not.toBeOnTheScreen());
 });
 
 test('Mark all read is disabled offline', async () => {

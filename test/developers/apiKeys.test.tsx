@@ -69,7 +69,7 @@ test('gives way to the upgrade prompt at the plan limit', async () => {
 
   await submitLiveKey();
 
-  await waitFor(() => expect(screen.queryByLabelText('Name')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Name')).not.toBeOnTheScreen());
   expect(await screen.findByRole('button', { name: /plans|upgrade/i })).toBeOnTheScreen();
 });
 

@@ -159,7 +159,7 @@ describe('an endpoint', () => {
 
     await pressControl('Delete endpoint');
 
-    await waitFor(() => expect(screen.queryByText('Attempts')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Attempts')).not.toBeOnTheScreen());
     expect(server.areas.developers.webhooks).toEqual([]);
   });
 
