@@ -29,7 +29,7 @@ export class FakeTokenStorage implements TokenStorage {
 
 export function createPickedFile(name: string, mimeType: string, content: string): PickedFile {
   const formPart = new Blob([content], { type: mimeType } as BlobOptions);
-  return { uri: `file:///cache/${name}`, name, sizeBytes: formPart.size, formPart };
+  return { uri: `file:///cache/${name}`, name, formPart };
 }
 
 export class FakeImagePicker implements ImagePicker {

@@ -22,7 +22,7 @@ function pickFile(accept: string): Promise<PickedFile | null> {
     input.onchange = () => {
       const file = input.files![0];
       const uri = URL.createObjectURL(file);
-      resolve({ uri, name: file.name, sizeBytes: file.size, formPart: file });
+      resolve({ uri, name: file.name, formPart: file });
     };
     input.click();
   });

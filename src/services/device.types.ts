@@ -13,7 +13,6 @@ export interface PickedFile {
   /** Local address of the file, usable as an `<Image>` source. */
   uri: string;
   name: string;
-  sizeBytes: number | null;
   /** The value to append to a multipart `FormData` in order to upload the file. */
   formPart: Blob;
 }

@@ -13,7 +13,6 @@ jest.mock('@react-native-documents/picker', () => ({
 test('returns a copy of the picked file in the cache directory', async () => {
   expect(await nativeDocumentPicker.pickCsvFile()).toMatchObject({
     name: 'orders.csv',
-    sizeBytes: 120,
     formPart: { uri: 'file:///cache/orders.csv', type: 'text/csv' },
   });
 });

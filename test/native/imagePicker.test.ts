@@ -22,7 +22,7 @@ test('returns a photo in the form that FormData uploads', async () => {
 
   expect(await nativeImagePicker.pickImage('gallery')).toMatchObject({
     status: 'picked',
-    file: { sizeBytes: 42, formPart: { uri: ASSET.uri, name: 'a.jpg', type: 'image/jpeg' } },
+    file: { formPart: { uri: ASSET.uri, name: 'a.jpg', type: 'image/jpeg' } },
   });
 });
 

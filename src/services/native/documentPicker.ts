@@ -23,7 +23,7 @@ async function pickAndCopyFile(): Promise<PickedFile> {
   if (copy.status === 'error') {
     throw new Error(`Copying ${name} to the cache directory failed: ${copy.copyError}`);
   }
-  return createPickedFile({ uri: copy.localUri, name, type: 'text/csv' }, document.size);
+  return createPickedFile({ uri: copy.localUri, name, type: 'text/csv' });
 }
 
 export const nativeDocumentPicker: DocumentPicker = {

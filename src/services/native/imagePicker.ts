@@ -26,11 +26,11 @@ function convertResponse({ didCancel, errorCode, assets }: ImagePickerResponse):
   if (errorCode === 'permission') {
     return { status: 'permissionDenied' };
   }
-  const { uri, fileName = 'photo.jpg', type = 'image/jpeg', fileSize = null } = assets?.[0] ?? {};
+  const { uri, fileName = 'photo.jpg', type = 'image/jpeg' } = assets?.[0] ?? {};
   if (uri === undefined) {
     return { status: 'unavailable' };
   }
-  return { status: 'picked', file: createPickedFile({ uri, name: fileName, type }, fileSize) };
+  return { status: 'picked', file: createPickedFile({ uri, name: fileName, type }) };
 }
 
 async function takePhoto(): Promise<ImagePickResult> {

@@ -6,7 +6,7 @@ interface LocalFile {
   type: string;
 }
 
-export function createPickedFile(file: LocalFile, sizeBytes: number | null): PickedFile {
+export function createPickedFile(file: LocalFile): PickedFile {
   // React Native's FormData streams a `{uri, name, type}` object where a browser takes a Blob.
-  return { uri: file.uri, name: file.name, sizeBytes, formPart: file as unknown as Blob };
+  return { uri: file.uri, name: file.name, formPart: file as unknown as Blob };
 }
