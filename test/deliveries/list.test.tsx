@@ -90,7 +90,7 @@ describe('triage', () => {
     expect(await screen.findByRole('radio', { name: 'Unassigned 2' })).toBeOnTheScreen();
   });
 
-  test('the queue anchors its visible rows, except at its top', async () => {
+  test('a dragged queue anchors its visible rows, except at its top', async () => {
     server.areas.deliveries.addDelivery();
     await renderApp();
 
@@ -98,6 +98,8 @@ describe('triage', () => {
     while (ancestor && ancestor.type !== 'RCTScrollView') {
       ancestor = ancestor.parent;
     }
+
+    fireEvent(ancestor!, 'scrollBeginDrag');
 
     expect(ancestor?.props.maintainVisibleContentPosition).toEqual({
       minIndexForVisible: 0,

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
-import { ActivityIndicator, Platform, RefreshControl, StyleSheet, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
 
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
@@ -32,9 +32,8 @@ interface QueryListProps<Item> extends Pick<
 
 // FlashList otherwise holds the first visible row in place, which hides rows added above it.
 const UNANCHORED_POSITION = { disabled: true };
-// At its top the list still reveals new rows. A browser ignores the threshold and anchors by itself.
-const ANCHORED_POSITION =
-  Platform.OS === 'web' ? UNANCHORED_POSITION : { autoscrollToTopThreshold: spacing.lg };
+// Back at its top, an anchored list still reveals new rows.
+const ANCHORED_POSITION = { autoscrollToTopThreshold: spacing.lg };
 
 function ItemSeparator() {
   return <View style={styles.separator} />;
@@ -52,6 +51,8 @@ export function QueryList<Item>({
 }: QueryListProps<Item>) {
   const refreshProps = usePullToRefresh(query.refetch);
   const paddingBottom = useBottomInset() + spacing.xl + (hasFab ? sizes.fab : 0);
+  // A list that has never been dragged is at its top and needs no anchor.
+  const [isAnchored, setIsAnchored] = useState(false);
   const hasData = query.data !== undefined;
 
   const loadNextPage = () => {
@@ -83,7 +84,8 @@ export function QueryList<Item>({
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       refreshControl={<RefreshControl {...refreshProps} />}
-      maintainVisibleContentPosition={keepsVisibleRows ? ANCHORED_POSITION : UNANCHORED_POSITION}
+      onScrollBeginDrag={() => setIsAnchored(keepsVisibleRows)}
+      maintainVisibleContentPosition={isAnchored ? ANCHORED_POSITION : UNANCHORED_POSITION}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{ ...styles.content, paddingBottom }}
