@@ -129,7 +129,7 @@ test('a known phone offers the customer’s name, address and pin', async () => 
   await pressButton(user, /Lucía Pereira/);
   await pressButton(user, 'Create delivery');
 
-  expect(await getCreationBody()).toMatchObject(customer);
+  expect(await getCreationBody()).toMatchObject({ ...customer, customerPhone: '+598 99 555 014' });
 });
 
 test('trying again links a new delivery to the failed one', async () => {
