@@ -62,7 +62,7 @@ export function WebhookSummary({ endpoint, onReplay }: WebhookSummaryProps) {
       <HealthNotice endpoint={endpoint} />
       <Card style={styles.card}>
         <Row isSpread>
-          <AppText variant="heading" numberOfLines={2} style={styles.host}>
+          <AppText variant="subheading" numberOfLines={3} style={styles.host}>
             {splitUrl(endpoint.url).host}
           </AppText>
           <Chip {...getEndpointChip(endpoint)} hasDot />
@@ -106,6 +106,6 @@ export function WebhookSummary({ endpoint, onReplay }: WebhookSummaryProps) {
 
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.sm },
-  host: { flex: 1 },
+  host: { flex: 1, minWidth: 0 },
   selection: { marginBottom: spacing.xs },
 });
