@@ -6,6 +6,7 @@ import { useState } from 'react';
 
 import { DeleteLocationSheet } from '../../components/locations/DeleteLocationSheet';
 import { LocationCard } from '../../components/locations/LocationCard';
+import { LocationListSkeleton } from '../../components/locations/LocationListSkeleton';
 import {
   Button,
   EmptyState,
@@ -47,6 +48,7 @@ export function LocationsScreen() {
           />
         )}
         hasFab={hasFab}
+        skeleton={<LocationListSkeleton />}
         emptyState={
           <EmptyState
             icon={Store}
