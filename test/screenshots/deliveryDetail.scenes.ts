@@ -1,5 +1,6 @@
 import { getButton, getDeliveryCard } from '../e2e/support';
-import { createDelivery, createDeliveryInTransit, test } from './support';
+import { createPortalRider } from '../e2e/support/portal';
+import { advanceDelivery, createDelivery, createDeliveryInTransit, test } from './support';
 
 const PHOTO_PATH = 'android/app/src/main/res/mipmap-xxxhdpi/ic_launcher.png';
 
@@ -19,6 +20,19 @@ test('in transit', async ({ page, openDemo, network, capture }) => {
   await network.setOffline(true);
   await page.getByRole('group', { name: 'Delivery map' }).scrollIntoViewIfNeeded();
   await capture('offline');
+});
+
+test('live position', async ({ page, business, openApp, capture }) => {
+  const rider = await createPortalRider(business);
+  const { id } = await createDelivery(business, { riderId: rider.id, codAmount: '840.00' });
+  await advanceDelivery(business, id, 'in_transit');
+  const recordedAt = new Date().toISOString();
+  await rider.api.post('/portal/position', { lat: -34.9085, lng: -56.1635, recordedAt });
+  await openApp(business);
+  await getDeliveryCard(page, '1001').click();
+  await page.getByRole('list', { name: 'Timeline' }).waitFor();
+  await page.getByText('OpenStreetMap').waitFor();
+  await capture('live-position');
 });
 
 test('before pickup', async ({ page, business, openApp, capture }) => {
