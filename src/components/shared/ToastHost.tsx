@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
-import FlashMessage, { type MessageComponentProps } from 'react-native-flash-message';
+import FlashMessage, { hideMessage, type MessageComponentProps } from 'react-native-flash-message';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,6 +17,12 @@ function ToastPill({ message }: MessageComponentProps) {
   const isError = message.type === 'danger';
   const neutralIcon = message.type === 'success' ? CircleCheck : Info;
   const Icon = isError ? CircleAlert : neutralIcon;
+
+  // FlashMessage starts its `autoHide` timer after the animation, even if it has unmounted by then.
+  useEffect(() => {
+    const timer = setTimeout(hideMessage, message.duration);
+    return () => clearTimeout(timer);
+  }, [message]);
 
   return (
     <View
@@ -37,7 +43,12 @@ function ToastLayer() {
   useEffect(resumeToast, []);
   return (
     <View style={[StyleSheet.absoluteFill, styles.host]}>
-      <FlashMessage position="top" animated={!isMotionReduced} MessageComponent={ToastPill} />
+      <FlashMessage
+        position="top"
+        autoHide={false}
+        animated={!isMotionReduced}
+        MessageComponent={ToastPill}
+      />
     </View>
   );
 }
