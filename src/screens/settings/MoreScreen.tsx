@@ -22,6 +22,7 @@ import {
 import { useSession } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { Permission } from '../../services/session.types';
+import { spacing } from '../../theme';
 import { ROLE_LABELS } from '../../utils/accountLabels';
 
 interface MoreEntry {
@@ -91,11 +92,13 @@ export function MoreScreen() {
             <AppText variant="subheading" numberOfLines={2}>
               {partner.name}
             </AppText>
-            <AppText isMuted numberOfLines={1}>
-              {member.name || member.email}
-            </AppText>
+            <Row wraps>
+              <AppText isMuted numberOfLines={1} style={styles.memberName}>
+                {member.name || member.email}
+              </AppText>
+              <Chip label={ROLE_LABELS[member.role]} />
+            </Row>
           </View>
-          <Chip label={ROLE_LABELS[member.role]} />
         </Row>
       </Card>
       <RowGroup>
@@ -114,5 +117,6 @@ export function MoreScreen() {
 }
 
 const styles = StyleSheet.create({
-  identity: { flex: 1 },
+  identity: { flex: 1, gap: spacing.xs },
+  memberName: { flexShrink: 1 },
 });
