@@ -1,5 +1,6 @@
 """The production entry points of the API, the workers and the scheduler."""
 
+import gc
 import sys
 from pathlib import Path
 from tempfile import TemporaryDirectory
@@ -16,6 +17,7 @@ from dropline.worker import WORKER_ARGUMENTS, create_worker
 
 PLACEHOLDER_MARKERS = ("placeholder", "change-me", "changeme", "example")
 MIN_DISTINCT_CHARACTERS = 8
+GC_ALLOCATION_THRESHOLD = 50_000
 GRACEFUL_SHUTDOWN_SECONDS = 25
 # Longer than the idle timeout of common proxies, so that the proxy closes a connection first.
 KEEP_ALIVE_SECONDS = 75
@@ -42,8 +44,12 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000) -> None:
     configure_logging()
     if settings.metrics_port:
         start_metrics_server(settings, settings.metrics_port)
+    app = create_app(Runtime(settings))
+    # Requests allocate many short-lived objects, and each full collection would rescan the code.
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     uvicorn.run(
-        create_app(Runtime(settings)),
+        app,
         host=host,
         port=port,
         log_config=None,

@@ -1,11 +1,13 @@
 """The limit of requests per second and API key, counted in Redis for all API processes."""
 
 import time
+from functools import partial
 
 import structlog
 from redis import RedisError
 from redis.asyncio import Redis
 
+from dropline.core.batching import Batcher
 from dropline.core.runtime import Runtime
 
 MAX_REQUESTS_PER_SECOND = 500
@@ -27,22 +29,28 @@ class RateLimiter:
             max_connections=MAX_REDIS_CONNECTIONS,
         )
         self._skip_redis_until = 0.0
+        self._batcher: Batcher[None, bool] = Batcher()
 
     async def allow_request(self, secret_hash: str) -> bool:
         """Count one request. While Redis is down, every request is allowed without waiting."""
+        return await self._batcher.submit_item(
+            secret_hash, None, partial(self._allow_requests, secret_hash)
+        )
+
+    async def _allow_requests(self, secret_hash: str, requests: list[None]) -> list[bool]:
         if time.monotonic() < self._skip_redis_until:
-            return True
+            return [True] * len(requests)
         second = int(self._runtime.clock.now().timestamp())
         counter_key = f"{self._runtime.settings.redis_key_prefix}rate:{secret_hash}:{second}"
         try:
-            request_count: int = await self._redis.incr(counter_key)
-            if request_count == 1:
+            previous_count = await self._redis.incrby(counter_key, len(requests)) - len(requests)
+            if previous_count == 0:
                 await self._redis.expire(counter_key, COUNTER_LIFETIME_SECONDS)
         except RedisError as error:
             logger.warning("rate_limit_unavailable", error=str(error))
             self._skip_redis_until = time.monotonic() + REDIS_RETRY_DELAY_SECONDS
-            return True
-        return request_count <= MAX_REQUESTS_PER_SECOND
+            return [True] * len(requests)
+        return [previous_count + index < MAX_REQUESTS_PER_SECOND for index in range(len(requests))]
 
     async def close(self) -> None:
         await self._redis.aclose()

@@ -9,7 +9,9 @@ from sqlalchemy.orm import make_transient_to_detached
 from dropline.core.database import Base, JsonObject
 
 
-async def insert_rows(session: AsyncSession, model: type[Base], rows: Sequence[JsonObject]) -> None:
+async def insert_rows(
+    session: AsyncSession, model: type[Base], rows: Sequence[JsonObject], *, on_conflict: str = ""
+) -> None:
     """Insert `rows` as one JSON parameter, which is several times cheaper than one per value.
 
     No column default applies: a column that a row lacks is NULL.
@@ -17,7 +19,7 @@ async def insert_rows(session: AsyncSession, model: type[Base], rows: Sequence[J
     if rows:
         connection = await session.connection()
         parameters = {"rows": orjson.dumps(rows, default=str).decode()}
-        await connection.execute(_build_insert(model.__tablename__), parameters)
+        await connection.execute(_build_insert(model.__tablename__, on_conflict), parameters)
 
 
 async def insert_instances(
@@ -36,8 +38,9 @@ async def insert_instances(
 
 
 @cache
-def _build_insert(table_name: str) -> TextClause:
+def _build_insert(table_name: str, on_conflict: str) -> TextClause:
     return text(
         f"INSERT INTO {table_name} "
-        f"SELECT * FROM json_populate_recordset(NULL::{table_name}, CAST(:rows AS json))"
+        f"SELECT * FROM json_populate_recordset(NULL::{table_name}, CAST(:rows AS json)) "
+        f"{on_conflict}"
     )

@@ -17,6 +17,7 @@ def get_phone_digit_forms(phone: str, country: str) -> tuple[str, str]:
     except phonenumbers.NumberParseException:
         digits = phone.lstrip("+")
         return digits, digits
-    international = phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
-    national = phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.NATIONAL)
-    return international.lstrip("+"), phonenumbers.normalize_digits_only(national)
+    national_number = phonenumbers.national_significant_number(number)
+    region = phonenumbers.region_code_for_country_code(number.country_code or 0)
+    trunk_prefix = phonenumbers.ndd_prefix_for_region(region, True) or ""
+    return f"{number.country_code}{national_number}", f"{trunk_prefix}{national_number}"

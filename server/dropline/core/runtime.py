@@ -72,7 +72,8 @@ class UnitOfWork:
         self._job_requests.add(JobRequest(name, arguments))
 
     async def commit(self) -> None:
-        await self.session.commit()
+        if self.session.in_transaction():
+            await self.session.commit()
         while self._job_requests:
             self.runtime.job_queue.publish(self._job_requests.pop())
 

@@ -7,10 +7,11 @@ from collections.abc import Collection, Mapping
 from dataclasses import dataclass
 from datetime import timedelta
 
+import orjson
 from sqlalchemy import ARRAY, BigInteger, Text, any_, bindparam, func, select
-from sqlalchemy.dialects.postgresql import insert
 
 from dropline.auth.caller import Caller
+from dropline.core.bulk_insert import insert_rows
 from dropline.core.database import JsonObject
 from dropline.core.runtime import UnitOfWork
 from dropline.core.schemas import Schema
@@ -33,14 +34,13 @@ SELECT_RECORDS = select(
     IdempotencyRecord.chunk_index == bindparam("chunk_index"),
     IdempotencyRecord.expires_at > bindparam("now"),
 )
-_insert_record = insert(IdempotencyRecord)
 # A conflict is an expired record that has not been purged yet.
-UPSERT_RECORD = _insert_record.on_conflict_do_update(
-    constraint="pk_idempotency_records",
-    set_={
-        name: _insert_record.excluded[name] for name in ("request_hash", "response", "expires_at")
-    },
-)
+REPLACE_EXPIRED = """
+    ON CONFLICT ON CONSTRAINT pk_idempotency_records DO UPDATE SET
+        request_hash = excluded.request_hash,
+        response = excluded.response,
+        expires_at = excluded.expires_at
+"""
 
 
 @dataclass(frozen=True)
@@ -100,11 +100,9 @@ async def store_responses(
             "key": key.value,
             "chunk_index": chunk_index,
             "request_hash": key.request_hash,
-            "response": response.model_dump(mode="json"),
+            "response": orjson.Fragment(response.model_dump_json()),
             "expires_at": uow.now() + KEY_LIFETIME,
         }
         for key, response in responses.items()
     ]
-    if rows:
-        connection = await uow.session.connection()
-        await connection.execute(UPSERT_RECORD, rows)
+    await insert_rows(uow.session, IdempotencyRecord, rows, on_conflict=REPLACE_EXPIRED)
