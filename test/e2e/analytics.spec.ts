@@ -32,11 +32,11 @@ test('touching the chart shows that day’s value', async ({ page, business, ope
   await createDelivery(business);
   await openApp(business);
   await page.getByRole('tab', { name: 'Analytics' }).click();
-  await expect(page.getByText(/· 1 delivery · 0 completed/)).toBeVisible();
+  await expect(page.getByText(/· 1 delivery · 0\scompleted/)).toBeVisible();
 
   await page.getByTestId('trend-chart').click({ position: { x: 100, y: 80 } });
 
-  await expect(page.getByText(/· 0 deliveries · 0 completed/)).toBeVisible();
+  await expect(page.getByText(/· 0 deliveries · 0\scompleted/)).toBeVisible();
 });
 
 test('returning to the tab shows new deliveries', async ({ page, business, openApp }) => {

@@ -41,6 +41,8 @@ export async function openOfflineCache(memberId: string): Promise<void> {
 
   // The library removes an unreadable cache and rethrows. The app then starts with an empty one.
   await persistQueryClientRestore(options).catch(() => undefined);
+  // Writes are throttled, so even a copy from a moment ago can lack the last change.
+  await queryClient.invalidateQueries({ refetchType: 'none' });
   const unsubscribe = persistQueryClientSubscribe(options);
   stopPersisting = () => {
     isOpen = false;
