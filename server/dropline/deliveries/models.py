@@ -164,6 +164,11 @@ Index("ix_deliveries_delivered", *_CREATION_ORDER, postgresql_where=IS_DELIVERED
 Index("ix_deliveries_failed_cancelled", *_CREATION_ORDER, postgresql_where=IS_FAILED_OR_CANCELLED)
 Index("ix_deliveries_active_assignee", Delivery.assignee_id, postgresql_where=IS_ACTIVE_AND_LIVE)
 Index("ix_deliveries_retry_of", Delivery.retry_of_id, postgresql_where=IS_RETRY)
+Index(
+    "ix_deliveries_assigned",
+    Delivery.partner_id,
+    postgresql_where=and_(IS_ACTIVE_AND_LIVE, Delivery.assignee_id.is_not(None)),
+)
 Index("ix_deliveries_unassigned", Delivery.dispatch_at, postgresql_where=IS_UNASSIGNED)
 Index(
     "ix_deliveries_unsettled_cash",

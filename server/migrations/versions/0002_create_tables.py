@@ -762,6 +762,15 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
+        "ix_deliveries_assigned",
+        "deliveries",
+        ["partner_id"],
+        unique=False,
+        postgresql_where=sa.text(
+            "status IN ('created', 'assigned', 'picked_up', 'in_transit') AND NOT is_test AND assignee_id IS NOT NULL"
+        ),
+    )
+    op.create_index(
         "ix_deliveries_cash_settlement",
         "deliveries",
         ["cash_settlement_id", "id"],
